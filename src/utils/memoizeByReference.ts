@@ -1,0 +1,14 @@
+/** Caches `compute` for each immutable argument until that argument is garbage collected. */
+export function memoizeByReference<Argument extends object, Result extends object>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new WeakMap<Argument, Result>();
+  return (argument) => {
+    let result = cache.get(argument);
+    if (!result) {
+      result = compute(argument);
+      cache.set(argument, result);
+    }
+    return result;
+  };
+}
