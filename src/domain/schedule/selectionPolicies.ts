@@ -1,0 +1,71 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+import type { AvailabilityLookup } from './availability';
+import type { SelectionReason } from './schedule';
+import type { Task } from './taskGraph';
+
+export interface Decision {
+  /** The first of `readyTasks`. */
+  firstTask: Task;
+  /** The tasks that the free worker could start, in queue order. */
+  readyTasks: Task[];
+  startsAt: number;
+  /** How long the workers of this type need for all their work if it is spread evenly. */
+  remainingMs: number;
+}
+
+export interface Selection {
+  task: Task;
+  reason: SelectionReason;
+}
+
+export type SelectionPolicy = (decision: Decision) => Selection;
+
+export function selectByQueueOrder({ firstTask }: Decision): Selection {
+  return { task: firstTask, reason: 'queueOrder' };
+}
+
+function findLongestPath({ firstTask, readyTasks }: Decision): Task {
+  let longest = firstTask;
+  for (const task of readyTasks) {
+    if (task.pathMs > longest.pathMs) {
+      longest = task;
+    }
+  }
+  return longest;
+}
+
+/** Among the tasks of the highest weight, finds the one that leaves its worker waiting least. */
+function findShortestWait(decision: Decision, getAvailableAt: AvailabilityLookup): Task {
+  let best = decision.firstTask;
+  let bestWaitMs = Infinity;
+  for (const task of decision.readyTasks) {
+    if (task.weight < best.weight || bestWaitMs === 0) {
+      break;
+    }
+    const finishesAt = decision.startsAt + task.price.seconds * millisecondsInSecond;
+    const waitMs = getAvailableAt(finishesAt) - finishesAt;
+    if (waitMs < bestWaitMs) {
+      best = task;
+      bestWaitMs = waitMs;
+    }
+  }
+  return best;
+}
+
+/**
+ * Starts the longest chain once it would end within `slackMs` of all the remaining work, because
+ * delaying it further delays the whole schedule. Until then, weights decide.
+ */
+export function createFastestPolicy(
+  slackMs: number,
+  getAvailableAt: AvailabilityLookup,
+): SelectionPolicy {
+  return (decision) => {
+    const longest = findLongestPath(decision);
+    if (longest.pathMs + slackMs >= decision.remainingMs) {
+      return { task: longest, reason: 'longChain' };
+    }
+    const task = findShortestWait(decision, getAvailableAt);
+    return { task, reason: task === decision.firstTask ? 'queueOrder' : 'shortWait' };
+  };
+}

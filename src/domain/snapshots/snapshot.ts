@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, levelSchema } from '../fields';
+import { resolveState } from '../village/resolveState';
+import { getHallLevel } from '../village/structures';
+import type { VillageRecord } from '../village/villageRecord';
+import { encodeSnapshotBody } from './snapshotCodec';
+
+export const snapshotSchema = z.object({
+  id: idSchema,
+  villageId: idSchema,
+  takenAt: instantSchema,
+  /** An `import` or `restore` snapshot holds the state before that event. */
+  reason: z.enum(['import', 'manual', 'restore']),
+  /** 0 for the empty village before its first import. */
+  townHall: levelSchema,
+  importUpdatedAt: instantSchema.nullable(),
+  cloudSynced: z.boolean(),
+  /** The village's state at `takenAt`, from `encodeSnapshotBody`. */
+  body: z.string(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export function createSnapshot(
+  record: VillageRecord,
+  fields: Pick<Snapshot, 'id' | 'takenAt' | 'reason'>,
+): Snapshot {
+  const state = resolveState(record.state, fields.takenAt);
+  return {
+    ...fields,
+    villageId: record.village.id,
+    townHall: getHallLevel(state, 'home'),
+    importUpdatedAt: record.village.importUpdatedAt,
+    cloudSynced: false,
+    body: encodeSnapshotBody(state),
+  };
+}

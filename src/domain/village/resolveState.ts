@@ -1,0 +1,80 @@
+import { catalog, findItem, findLevel, getFirstLevel } from '../catalog/catalog';
+import { calculateFinishTime } from '../workers/finishTime';
+import { recordHelperCooldown } from '../workers/helperShifts';
+import { consumeMergeInputs } from './merges';
+import {
+  addCopies,
+  countCopies,
+  createCopy,
+  getLevel,
+  normalizeStructures,
+  pickCopy,
+} from './structures';
+import type { Copy, Timer, VillageState } from './villageState';
+
+/** Returns the copy as it is once `timer` has ended. */
+export function getUpgradedCopy(timer: Timer): Copy {
+  const copy = pickCopy(timer);
+  switch (timer.kind) {
+    case 'level':
+      return { ...copy, level: copy.level + 1, superchargeLevel: 0 };
+    case 'supercharge':
+      return { ...copy, superchargeLevel: copy.superchargeLevel + 1 };
+    case 'gearUp':
+      return { ...copy, gearedUp: true };
+    case 'weapon':
+      return copy;
+  }
+}
+
+/** Adds the first level of every item that the building `gameId` has unlocked. */
+export function grantUnlockedItems(state: VillageState, gameId: number): VillageState {
+  const level = getLevel(state, gameId);
+  const granted = catalog.items
+    .filter(({ unlockedBy }) => unlockedBy?.gameId === gameId && unlockedBy.level <= level)
+    .filter((item) => countCopies(state, item.gameId) === 0)
+    .map((item) => ({ ...createCopy(item.gameId, getFirstLevel(item)), count: 1 }));
+  if (granted.length === 0) {
+    return state;
+  }
+  return { ...state, structures: normalizeStructures([...state.structures, ...granted]) };
+}
+
+/** Frees the worker of `timer`, which must be an element of `state.timers`. */
+export function removeTimer(state: VillageState, timer: Timer, removedAt: number): VillageState {
+  return {
+    ...recordHelperCooldown(state, timer, removedAt),
+    timers: state.timers.filter((candidate) => candidate !== timer),
+  };
+}
+
+export function completeTimer(
+  state: VillageState,
+  timer: Timer,
+  completedAt: number,
+): VillageState {
+  const freed = removeTimer(state, timer, completedAt);
+  const item = findItem(timer.gameId);
+  if (!item) {
+    return freed;
+  }
+  const upgraded = getUpgradedCopy(timer);
+  const structures = addCopies([...state.structures, { ...upgraded, count: 1 }], timer, -1);
+  const isHallLevel = item.group === 'hall' && timer.kind === 'level';
+  const hallInputs = isHallLevel ? findLevel(item, upgraded.level)?.mergeInputs : undefined;
+  const completed = consumeMergeInputs({ ...freed, structures }, hallInputs ?? []);
+  return grantUnlockedItems(completed, timer.gameId);
+}
+
+export function listEndedTimers(state: VillageState, now: number): Timer[] {
+  return state.timers.filter((timer) => calculateFinishTime(state, timer) <= now);
+}
+
+/** Completes every timer that has ended by `now`. Returns `state` itself when none has. */
+export function resolveState(state: VillageState, now: number): VillageState {
+  let resolved = state;
+  for (const timer of listEndedTimers(state, now)) {
+    resolved = completeTimer(resolved, timer, calculateFinishTime(state, timer));
+  }
+  return resolved;
+}
