@@ -16,7 +16,7 @@ export interface VillageExport {
   unknownIds: number[];
 }
 
-const BOOST_FIELDS: [keyof ExportJson['boosts'], BoostKey][] = [
+export const BOOST_FIELDS: [keyof ExportJson['boosts'], BoostKey][] = [
   ['builder_boost', 'builderPotion'],
   ['builder_consumable', 'builderBite'],
   ['lab_boost', 'researchPotion'],

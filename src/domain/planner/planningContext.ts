@@ -1,5 +1,5 @@
 import { resolveState } from '../village/resolveState';
-import type { Settings } from '../village/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../village/settings';
 import type { VillageRecord } from '../village/villageRecord';
 import type { VillageState } from '../village/villageState';
 import type { WeightSource } from './priority';
@@ -18,6 +18,21 @@ export function createPlanningContext(record: VillageRecord, now: number): Plann
     settings: record.settings,
     playstyle: record.village.playstyle,
     priorities: record.priorities,
+    now,
+  };
+}
+
+/** Returns the context of a balanced player without priorities, for tools that have no village record. */
+export function createDefaultContext(
+  state: VillageState,
+  now: number,
+  settings: Partial<Settings> = {},
+): PlanningContext {
+  return {
+    state: resolveState(state, now),
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    playstyle: 'balanced',
+    priorities: [],
     now,
   };
 }

@@ -3,6 +3,7 @@ import { memoizeByReference } from '../../utils/memoizeByReference';
 import { getItem } from '../catalog/catalog';
 import { HALL_IDS } from '../catalog/gameIds';
 import { BASES, type Base } from '../catalog/types';
+import { countPossibleMerges } from '../village/merges';
 import { countIdleCopies, getStructures, pickCopy } from '../village/structures';
 import type { Copy, VillageState } from '../village/villageState';
 import { findLockReason } from './lockReasons';

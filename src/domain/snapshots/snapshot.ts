@@ -7,7 +7,6 @@ import { encodeSnapshotBody } from './snapshotCodec';
 
 export const snapshotSchema = z.object({
   id: idSchema,
-  villageId: idSchema,
   takenAt: instantSchema,
   /** An `import` or `restore` snapshot holds the state before that event. */
   reason: z.enum(['import', 'manual', 'restore']),
@@ -27,7 +26,6 @@ export function createSnapshot(
   const state = resolveState(record.state, fields.takenAt);
   return {
     ...fields,
-    villageId: record.village.id,
     townHall: getHallLevel(state, 'home'),
     importUpdatedAt: record.village.importUpdatedAt,
     cloudSynced: false,

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../utils/memoizeByReference';
 import { catalog, findItem, findLevel, getFirstLevel } from '../catalog/catalog';
 import { calculateFinishTime } from '../workers/finishTime';
 import { recordHelperCooldown } from '../workers/helperShifts';
@@ -66,15 +67,33 @@ export function completeTimer(
   return grantUnlockedItems(completed, timer.gameId);
 }
 
+const getFinishTimes = memoizeByReference(
+  (state: VillageState) =>
+    new Map(state.timers.map((timer) => [timer, calculateFinishTime(state, timer)])),
+);
+
 export function listEndedTimers(state: VillageState, now: number): Timer[] {
-  return state.timers.filter((timer) => calculateFinishTime(state, timer) <= now);
+  return [...getFinishTimes(state)]
+    .filter(([, finishesAt]) => finishesAt <= now)
+    .map(([timer]) => timer);
 }
 
-/** Completes every timer that has ended by `now`. Returns `state` itself when none has. */
+const getResultsByEndedCount = memoizeByReference((state: VillageState) => new Map([[0, state]]));
+
+/**
+ * Completes every timer that has ended by `now`. The result keeps its identity until another timer
+ * ends, so everything that is memoized on a state stays cached while the clock advances.
+ */
 export function resolveState(state: VillageState, now: number): VillageState {
-  let resolved = state;
-  for (const timer of listEndedTimers(state, now)) {
-    resolved = completeTimer(resolved, timer, calculateFinishTime(state, timer));
+  const endedTimers = listEndedTimers(state, now);
+  const results = getResultsByEndedCount(state);
+  let resolved = results.get(endedTimers.length);
+  if (!resolved) {
+    resolved = state;
+    for (const timer of endedTimers) {
+      resolved = completeTimer(resolved, timer, calculateFinishTime(state, timer));
+    }
+    results.set(endedTimers.length, resolved);
   }
   return resolved;
 }

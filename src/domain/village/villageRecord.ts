@@ -1,8 +1,11 @@
 import type { Army } from '../army/army';
+import type { Base } from '../catalog/types';
 import type { Mission } from '../missions/mission';
 import type { Priority } from '../planner/priority';
 import type { Reminder } from '../reminders/reminder';
+import { resolveState } from './resolveState';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { getHallLevel } from './structures';
 import type { Village } from './village';
 import { EMPTY_VILLAGE_STATE, type VillageState } from './villageState';
 
@@ -19,6 +22,16 @@ export interface VillageRecord {
 }
 
 export type VillagePatch = Partial<VillageRecord>;
+
+export type ChangeSource = 'import' | 'profile' | 'logging' | 'setup' | 'undo';
+
+/** A write that replaced a village's `state`. */
+export interface StateChange {
+  before: VillageRecord;
+  after: VillageRecord;
+  source: ChangeSource;
+  changedAt: number;
+}
 
 export function createVillageRecord(
   identity: Pick<Village, 'id' | 'playerTag' | 'name' | 'createdAt'>,
@@ -42,4 +55,19 @@ export function createVillageRecord(
     reminders: [],
     missions: [],
   };
+}
+
+/** A profile can know of a higher hall than the last import, and an ended timer of a higher one still. */
+export function getKnownHallLevel(
+  { village, state }: VillageRecord,
+  base: Base,
+  now: number,
+): number {
+  const storedLevel = base === 'home' ? village.townHall : village.builderHall;
+  return Math.max(storedLevel, getHallLevel(resolveState(state, now), base));
+}
+
+/** Returns the name that a village has until the player or a profile names it. */
+export function getDefaultName(playerTag: string): string {
+  return `Village ${playerTag.slice(-4).replace('#', '')}`;
 }

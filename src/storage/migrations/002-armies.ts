@@ -1,0 +1,10 @@
+export const CREATE_ARMIES = `
+  CREATE TABLE armies (
+    villageId TEXT NOT NULL REFERENCES villages (id) ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    units TEXT NOT NULL,
+    sourceLink TEXT NOT NULL,
+    PRIMARY KEY (villageId, id)
+  ) STRICT;
+`;

@@ -1,0 +1,9 @@
+import { dailyProgressSchema } from '../../domain/history/dailyProgress';
+import { snapshotSchema } from '../../domain/snapshots/snapshot';
+import { defineTable, type Table } from '../table';
+
+export const snapshotsTable = defineTable('snapshots', snapshotSchema);
+export const dailyProgressTable = defineTable('dailyProgress', dailyProgressSchema);
+
+/** A village's past. A restore unites these rows by primary key instead of replacing them. */
+export const HISTORY_TABLES: Table[] = [snapshotsTable, dailyProgressTable];

@@ -1,0 +1,9 @@
+import { achievementSchema } from '../../domain/achievements/achievement';
+import { clanSchema } from '../../domain/clans/clan';
+import { defineTable, type Table } from '../table';
+
+export const achievementsTable = defineTable('achievements', achievementSchema);
+export const clansTable = defineTable('clans', clanSchema);
+
+/** What a village's profile refreshes have stored. */
+export const PROFILE_TABLES: Table[] = [achievementsTable];
