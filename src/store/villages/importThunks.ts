@@ -1,0 +1,80 @@
+import type { VillageExport } from '../../domain/import/convertExport';
+import { getImportedState } from '../../domain/import/importPreview';
+import { RefusalError } from '../../domain/RefusalError';
+import { createSnapshot, type Snapshot } from '../../domain/snapshots/snapshot';
+import { decodeSnapshotBody } from '../../domain/snapshots/snapshotCodec';
+import { getHallLevel } from '../../domain/village/structures';
+import type { VillageRecord } from '../../domain/village/villageRecord';
+import { selectRows } from '../../storage/table';
+import { snapshotsTable } from '../../storage/tables/historyTables';
+import { upsertVillageRows } from '../../storage/villageRows';
+import { commitChange, type WriteContext } from '../commitChange';
+import { updatePreferences } from '../preferencesSlice';
+import type { AppThunk } from '../types';
+import { changeVillage, getWritableRecord, writeVillageEdit } from './changeVillage';
+import { selectVillageRecordByTag } from './villageSelectors';
+import { villageAdded } from './villagesSlice';
+import { insertVillage } from './villageThunks';
+
+export async function saveSnapshot(
+  { connection, now, createId }: WriteContext,
+  record: VillageRecord,
+  reason: Snapshot['reason'],
+): Promise<void> {
+  const snapshot = createSnapshot(record, { id: createId(), takenAt: now, reason });
+  await upsertVillageRows(connection, snapshotsTable, record.village.id, [snapshot]);
+}
+
+/** Applies an export to the village with its tag, which is added as `newName` if it is missing. */
+export function applyImport(
+  villageExport: VillageExport,
+  newName = '',
+): AppThunk<Promise<boolean>> {
+  const { playerTag, exportedAt } = villageExport;
+  const writeImport = commitChange(async (context) => {
+    const existing = selectVillageRecordByTag(context.state, playerTag);
+    const record = existing
+      ? getWritableRecord(context.state, existing.village.id)
+      : await insertVillage(context, playerTag, newName);
+    await saveSnapshot(context, record, 'import');
+    const actions = await writeVillageEdit(context, record, {
+      patch: {
+        village: { ...record.village, importUpdatedAt: exportedAt },
+        state: getImportedState(record, villageExport),
+      },
+      message: `${record.village.name} imported`,
+      source: 'import',
+    });
+    return existing ? actions : [villageAdded(record), ...actions];
+  });
+
+  return async (dispatch, getState) => {
+    const isApplied = await dispatch(writeImport);
+    const record = selectVillageRecordByTag(getState(), playerTag);
+    if (isApplied && record) {
+      await dispatch(updatePreferences({ selectedVillageId: record.village.id }));
+    }
+    return isApplied;
+  };
+}
+
+/** Returns the village to the snapshot that was taken before its last import. */
+export function undoLastImport(villageId: string): AppThunk<Promise<boolean>> {
+  return changeVillage(villageId, async (record, context) => {
+    const clause =
+      "WHERE villageId = ? AND reason = 'import' ORDER BY takenAt DESC, rowid DESC LIMIT 1";
+    const [snapshot] = await selectRows(context.connection, snapshotsTable, clause, [villageId]);
+    if (!snapshot) {
+      throw new RefusalError('The snapshot from before that import was deleted.');
+    }
+    await saveSnapshot(context, record, 'restore');
+    const state = decodeSnapshotBody(snapshot.body);
+    const { importUpdatedAt, townHall } = snapshot;
+    const builderHall = getHallLevel(state, 'builder');
+    return {
+      patch: { state, village: { ...record.village, importUpdatedAt, townHall, builderHall } },
+      message: 'Last import undone',
+      source: 'undo',
+    };
+  });
+}
