@@ -1,0 +1,11 @@
+import { useAccountSync } from '../../hooks/useAccountSync';
+import { useClockSync } from '../../hooks/useClockSync';
+import { useReminderSync } from '../../hooks/useReminderSync';
+
+/** Runs the app-wide listeners. It mounts once navigation is ready, so they can navigate. */
+export function AppEffects(): null {
+  useClockSync();
+  useAccountSync();
+  useReminderSync();
+  return null;
+}

@@ -1,0 +1,70 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { noticeDismissed } from '../../store/noticeSlice';
+import { undoLastChange } from '../../store/villages/changeVillage';
+import { colors } from '../../theme/colors';
+import { layout, radii, sizes, spacing } from '../../theme/layout';
+import { textStyles } from '../../theme/typography';
+import { AppText } from '../Common/AppText';
+import { Icon } from '../Common/Icon';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+export function NoticeSnackbar(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const { current: notice, undo, sequenceNumber } = useAppSelector((state) => state.notice);
+
+  useEffect(() => {
+    if (!notice) {
+      return;
+    }
+    services.playHaptic();
+    // The snackbar's live region only works on Android.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(notice.message);
+    }
+  }, [notice, services]);
+
+  if (!notice) {
+    return null;
+  }
+  const undoAction = {
+    label: 'Undo',
+    labelStyle: textStyles.strong,
+    onPress: () => void dispatch(undoLastChange()),
+  };
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      duration={undo || notice.isError ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      action={undo ? undoAction : undefined}
+      onDismiss={() => dispatch(noticeDismissed())}
+      onIconPress={() => dispatch(noticeDismissed())}
+      iconAccessibilityLabel="Dismiss message"
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      <View style={layout.row}>
+        <Icon
+          name={notice.isError ? 'alert-circle' : 'check-circle'}
+          size={20}
+          color={notice.isError ? colors.danger : colors.accentText}
+        />
+        <AppText variant="secondary" color={colors.text} style={layout.fill}>
+          {notice.message}
+        </AppText>
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: sizes.tabBar },
+  snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.button },
+});

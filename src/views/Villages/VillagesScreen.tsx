@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Common/Screen';
+import { TabHeader } from '../../components/Common/ScreenHeader';
+
+export function VillagesScreen(): ReactElement {
+  return <Screen header={<TabHeader title="Villages" />}>{null}</Screen>;
+}
