@@ -1,0 +1,3 @@
+export const API_PORT = Number(process.env.E2E_API_PORT ?? 3190);
+
+export const API_SERVERS: { command: string; port: number }[] = [];
