@@ -22,6 +22,13 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  spreadWrapRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   wrapRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   cardRow: { flexDirection: 'row', gap: spacing.cardGap },
   cardStack: { gap: spacing.cardGap },

@@ -47,3 +47,11 @@ export const CURRENCY_LABELS: Record<Currency, string> = {
   glowyOre: 'Glowy Ore',
   starryOre: 'Starry Ore',
 };
+
+/** The Builder Base has one kind of troop. */
+export function getGroupLabel(group: ItemGroup, base: Base): string {
+  if (group === 'hall') {
+    return HALL_LABELS[base];
+  }
+  return group === 'elixir' && base === 'builder' ? 'Troops' : GROUP_LABELS[group];
+}

@@ -7,7 +7,7 @@ import { applyUnitLevels, listUnitLevels } from '../village/unitLevels';
 import type { VillageRecord } from '../village/villageRecord';
 import { EMPTY_VILLAGE_STATE, type Timer, type VillageState } from '../village/villageState';
 import type { VillageExport } from './convertExport';
-import { keepWorkerIndexes, matchTimers } from './matchTimers';
+import { keepWorkerIndexes, matchTimers, sortByFinishTime } from './matchTimers';
 
 export interface ImportPreview {
   /** The imported state, resolved at the time of the preview. */
@@ -61,7 +61,7 @@ export function buildImportPreview(
       levelChanges,
       ({ fromLevel, toLevel, count }) => (toLevel - fromLevel) * count,
     ),
-    addedTimers: after.timers.filter((timer) => !matches.has(timer)),
+    addedTimers: sortByFinishTime(after).filter((timer) => !matches.has(timer)),
     removedTimers: before.timers.filter((timer) => !keptTimers.has(timer)),
     endedTimers: listEndedTimers(imported, now),
     percentBefore: calculateBaseProgress(before, 'home').percent,

@@ -1,12 +1,10 @@
 import { isSameCopy } from '../village/structures';
 import type { Timer, VillageState } from '../village/villageState';
-import { calculateFinishTime } from '../workers/finishTime';
+import { listJobs } from '../workers/jobs';
 import { getWorkerKey } from '../workers/workers';
 
-function sortByFinishTime(state: VillageState): Timer[] {
-  return [...state.timers].sort(
-    (first, second) => calculateFinishTime(state, first) - calculateFinishTime(state, second),
-  );
+export function sortByFinishTime(state: VillageState): Timer[] {
+  return listJobs(state).map((job) => job.timer);
 }
 
 /**

@@ -2,6 +2,7 @@ import { WORKER_TYPES, type WorkerType } from '../catalog/types';
 import { getSchedule } from '../schedule/buildSchedule';
 import {
   listPlannedUpgrades,
+  SELECTION_REASON_LABELS,
   type PlannedUpgrade,
   type SelectionReason,
 } from '../schedule/schedule';
@@ -24,7 +25,7 @@ interface Candidate {
 }
 
 /** True when nothing runs or is planned on the same copy before `planned`. */
-export function isFirstOfChain({ chain, upgrade }: PlannedUpgrade): boolean {
+function isFirstOfChain({ chain, upgrade }: PlannedUpgrade): boolean {
   return chain.timer === null && chain.upgrades[0] === upgrade;
 }
 
@@ -66,9 +67,7 @@ function explainCandidate(
     return 'Gear-ups go first, for your Home Village';
   }
   if (reason !== 'queueOrder') {
-    return reason === 'longChain'
-      ? 'Fastest: starts the longest work early'
-      : 'Fastest: ends close to when you are around';
+    return SELECTION_REASON_LABELS[reason];
   }
   const { name, group } = firstRow.upgrade.item;
   if (isFirstRowAssigned) {
@@ -108,4 +107,13 @@ function assignWorkers(context: PlanningContext, workerType: WorkerType): [strin
 /** Maps the key of each free worker to what it should start. No two workers get the same copy. */
 export function assignNextUpgrades(context: PlanningContext): Map<string, NextUpgrade> {
   return new Map(WORKER_TYPES.flatMap((workerType) => assignWorkers(context, workerType)));
+}
+
+/** Tells the player why a free worker has no next upgrade. */
+export function explainIdleWorker(context: PlanningContext, workerType: WorkerType): string {
+  const { lockedRows } = getUpgradeQueues(context)[CATEGORY_BY_WORKER_TYPE[workerType]];
+  const locked = lockedRows.find((row) => row.upgrade.workerType === workerType);
+  return locked
+    ? `${locked.upgrade.item.name}: ${locked.lockReason}`
+    : 'No permanent upgrade left to start';
 }

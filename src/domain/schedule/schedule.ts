@@ -12,6 +12,12 @@ export const BUILDER_TYPE_BY_BASE: Record<Base, WorkerType> = {
 /** Why the scheduler chose an upgrade among those that were ready. */
 export type SelectionReason = 'queueOrder' | 'longChain' | 'shortWait';
 
+export const SELECTION_REASON_LABELS: Record<SelectionReason, string> = {
+  queueOrder: 'Next in your queue by then',
+  longChain: 'Fastest: starts the longest work early',
+  shortWait: 'Fastest: ends close to when you are around',
+};
+
 export interface PlannedUpgrade {
   upgrade: Upgrade;
   chain: UpgradeChain;

@@ -1,7 +1,7 @@
 import { memoizeByReference } from '../../utils/memoizeByReference';
 import { catalog, findItem, findLevel, getFirstLevel } from '../catalog/catalog';
-import { calculateFinishTime } from '../workers/finishTime';
 import { recordHelperCooldown } from '../workers/helperShifts';
+import { listEndedJobs } from '../workers/jobs';
 import { consumeMergeInputs } from './merges';
 import {
   addCopies,
@@ -67,15 +67,8 @@ export function completeTimer(
   return grantUnlockedItems(completed, timer.gameId);
 }
 
-const getFinishTimes = memoizeByReference(
-  (state: VillageState) =>
-    new Map(state.timers.map((timer) => [timer, calculateFinishTime(state, timer)])),
-);
-
 export function listEndedTimers(state: VillageState, now: number): Timer[] {
-  return [...getFinishTimes(state)]
-    .filter(([, finishesAt]) => finishesAt <= now)
-    .map(([timer]) => timer);
+  return listEndedJobs(state, now).map((job) => job.timer);
 }
 
 const getResultsByEndedCount = memoizeByReference((state: VillageState) => new Map([[0, state]]));
@@ -85,15 +78,15 @@ const getResultsByEndedCount = memoizeByReference((state: VillageState) => new M
  * ends, so everything that is memoized on a state stays cached while the clock advances.
  */
 export function resolveState(state: VillageState, now: number): VillageState {
-  const endedTimers = listEndedTimers(state, now);
+  const endedJobs = listEndedJobs(state, now);
   const results = getResultsByEndedCount(state);
-  let resolved = results.get(endedTimers.length);
+  let resolved = results.get(endedJobs.length);
   if (!resolved) {
     resolved = state;
-    for (const timer of endedTimers) {
-      resolved = completeTimer(resolved, timer, calculateFinishTime(state, timer));
+    for (const { timer, finishesAt } of endedJobs) {
+      resolved = completeTimer(resolved, timer, finishesAt);
     }
-    results.set(endedTimers.length, resolved);
+    results.set(endedJobs.length, resolved);
   }
   return resolved;
 }

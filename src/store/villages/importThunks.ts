@@ -1,5 +1,6 @@
 import type { VillageExport } from '../../domain/import/convertExport';
 import { getImportedState } from '../../domain/import/importPreview';
+import { parseVillageExport } from '../../domain/import/parseVillageExport';
 import { RefusalError } from '../../domain/RefusalError';
 import { createSnapshot, type Snapshot } from '../../domain/snapshots/snapshot';
 import { decodeSnapshotBody } from '../../domain/snapshots/snapshotCodec';
@@ -8,6 +9,7 @@ import type { VillageRecord } from '../../domain/village/villageRecord';
 import { selectRows } from '../../storage/table';
 import { snapshotsTable } from '../../storage/tables/historyTables';
 import { upsertVillageRows } from '../../storage/villageRows';
+import { selectIsVillageActive } from '../account/villageAccess';
 import { commitChange, type WriteContext } from '../commitChange';
 import { updatePreferences } from '../preferencesSlice';
 import type { AppThunk } from '../types';
@@ -77,4 +79,23 @@ export function undoLastImport(villageId: string): AppThunk<Promise<boolean>> {
       source: 'undo',
     };
   });
+}
+
+/** Reads the clipboard when Import on open is enabled, for a newer export of an active village. */
+export function findNewerClipboardExport(): AppThunk<Promise<VillageExport | null>> {
+  return async (_dispatch, getState, { services }) => {
+    if (!getState().preferences.importOnOpen) {
+      return null;
+    }
+    const result = parseVillageExport(await services.readClipboard().catch(() => ''));
+    if (!result.ok) {
+      return null;
+    }
+    const { villageExport } = result;
+    const village = selectVillageRecordByTag(getState(), villageExport.playerTag)?.village;
+    if (!village || !selectIsVillageActive(getState(), village.id)) {
+      return null;
+    }
+    return villageExport.exportedAt > (village.importUpdatedAt ?? 0) ? villageExport : null;
+  };
 }

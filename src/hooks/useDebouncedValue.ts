@@ -1,0 +1,15 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 150;
+
+/** Returns `value` once it has stopped changing, so that typing does not filter on every key. */
+export function useDebouncedValue(value: string): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_DELAY_MS), []);
+  useEffect(() => {
+    scheduleUpdate(value);
+    return () => scheduleUpdate.cancel();
+  }, [scheduleUpdate, value]);
+  return debouncedValue;
+}
