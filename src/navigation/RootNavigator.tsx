@@ -5,6 +5,7 @@ import { AppEffects } from '../components/App/AppEffects';
 import { NoticeSnackbar } from '../components/App/NoticeSnackbar';
 import { useAppSelector } from '../store/hooks';
 import { navigationTheme } from '../theme/libraryThemes';
+import { ImportPreviewScreen } from '../views/Import/ImportPreviewScreen';
 import { OnboardingScreen } from '../views/Onboarding/OnboardingScreen';
 import { RootStack } from './navigators';
 import { renderAccountFlowRoutes } from './routes/accountRoutes';
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactElement {
           ) : (
             <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
+          <RootStack.Screen name="ImportPreview" component={ImportPreviewScreen} />
           {renderAccountFlowRoutes()}
         </RootStack.Navigator>
       </BottomSheetModalProvider>

@@ -19,7 +19,7 @@ export interface VillageScreenProps<Params extends VillageParams = VillageParams
 /** Passes a screen its route's village, which can be deleted while the screen is in another tab's stack. */
 export function withVillage<Params extends VillageParams>(
   VillageScreen: ComponentType<VillageScreenProps<Params>>,
-): ComponentType<{ route: { params: Params } }> {
+): (props: { route: { params: Params } }) => ReactElement {
   return function VillageRoute({ route: { params } }): ReactElement {
     const record = useAppSelector((state) => selectVillageRecord(state, params.villageId));
     if (!record) {
