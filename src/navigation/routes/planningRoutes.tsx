@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
+import { CostsScreen, type CostsParams } from '../../views/Costs/CostsScreen';
 import { TabStack } from '../navigators';
-import type { VillageParams } from '../withVillage';
+import { withVillage, type VillageParams } from '../withVillage';
 
 export type PlanningParamList = {
-  Costs: VillageParams;
+  Costs: CostsParams;
   Reminders: VillageParams;
 };
 
+const CostsRoute = withVillage(CostsScreen);
+
 export function renderPlanningRoutes(): ReactElement {
-  return <TabStack.Group>{null}</TabStack.Group>;
+  return (
+    <TabStack.Group>
+      <TabStack.Screen name="Costs" component={CostsRoute} />
+    </TabStack.Group>
+  );
 }
