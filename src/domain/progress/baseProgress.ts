@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from '../../utils/collections';
+import { memoizeByReference } from '../../utils/memoizeByReference';
 import { AREAS, getArea, type Area } from '../catalog/areas';
 import { catalog, getFirstLevel, getLastLevel, getMaxLevel } from '../catalog/catalog';
 import type { Base, GameItem } from '../catalog/types';
@@ -31,7 +32,7 @@ export interface BaseProgress {
   areas: AreaProgress[];
 }
 
-function createProgress(completedLevelCount: number, remainingLevelCount: number): LevelProgress {
+export function createProgress(completedLevelCount: number, remainingLevelCount: number): LevelProgress {
   const levelCount = completedLevelCount + remainingLevelCount;
   const percent = levelCount === 0 ? 0 : (100 * completedLevelCount) / levelCount;
   return { completedLevelCount, remainingLevelCount, percent };
@@ -62,8 +63,7 @@ function calculateItemProgress(
   return { item, ...createProgress(ownedLevelCount + mergedLevelCount, remainingLevelCount) };
 }
 
-/** Measures `base` against its current hall. `state` must be resolved. */
-export function calculateBaseProgress(state: VillageState, base: Base): BaseProgress {
+function measureBase(state: VillageState, base: Base): BaseProgress {
   const chainsByItem = groupBy(listRemainingChains(state, base), (chain) => chain.item);
   const itemsByArea = groupBy(
     catalog.items
@@ -78,4 +78,12 @@ export function calculateBaseProgress(state: VillageState, base: Base): BaseProg
   });
   const percent = areas.length === 0 ? 0 : sumBy(areas, (area) => area.percent) / areas.length;
   return { percent, areas };
+}
+
+const measureHomeVillage = memoizeByReference((state: VillageState) => measureBase(state, 'home'));
+const measureBuilderBase = memoizeByReference((state: VillageState) => measureBase(state, 'builder'));
+
+/** Measures `base` against its current hall, once for each state. `state` must be resolved. */
+export function calculateBaseProgress(state: VillageState, base: Base): BaseProgress {
+  return base === 'home' ? measureHomeVillage(state) : measureBuilderBase(state);
 }

@@ -19,6 +19,9 @@ export const snapshotSchema = z.object({
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
+export const snapshotSummarySchema = snapshotSchema.omit({ body: true });
+export type SnapshotSummary = z.infer<typeof snapshotSummarySchema>;
+
 export function createSnapshot(
   record: VillageRecord,
   fields: Pick<Snapshot, 'id' | 'takenAt' | 'reason'>,
