@@ -8,7 +8,11 @@ import { dailyProgressTable } from './tables/historyTables';
 import { upsertVillageRows } from './villageRows';
 
 /** Selects the rows from `minDate` on in date order, after the last row that precedes them. */
-export function selectDailyProgress(connection: SqlConnection, villageId: string, minDate: string): Promise<DailyProgress[]> {
+export function selectDailyProgress(
+  connection: SqlConnection,
+  villageId: string,
+  minDate: string,
+): Promise<DailyProgress[]> {
   const clause = `WHERE villageId = ?1 AND date >= COALESCE(
       (SELECT MAX(date) FROM dailyProgress WHERE villageId = ?1 AND date <= ?2), '')
     ORDER BY date`;
@@ -16,28 +20,60 @@ export function selectDailyProgress(connection: SqlConnection, villageId: string
 }
 
 /** Selects the first of the latest days that are all based on the export of `importUpdatedAt`. */
-async function selectFirstDateOfImport(connection: SqlConnection, villageId: string, importUpdatedAt: number | null): Promise<string | undefined> {
+async function selectFirstDateOfImport(
+  connection: SqlConnection,
+  villageId: string,
+  importUpdatedAt: number | null,
+): Promise<string | undefined> {
   const clause = `WHERE villageId = ?1 AND date > COALESCE(
       (SELECT MAX(date) FROM dailyProgress WHERE villageId = ?1 AND importUpdatedAt IS NOT ?2), '')
     ORDER BY date LIMIT 1`;
-  const [day] = await selectRows(connection, dailyProgressTable, clause, [villageId, importUpdatedAt]);
+  const [day] = await selectRows(connection, dailyProgressTable, clause, [
+    villageId,
+    importUpdatedAt,
+  ]);
   return day?.date;
 }
 
-async function replaceDays(connection: SqlConnection, villageId: string, firstDate: string, days: DailyProgress[]): Promise<void> {
-  await connection.runAsync('DELETE FROM dailyProgress WHERE villageId = ? AND date >= ?', [villageId, firstDate]);
+async function replaceDays(
+  connection: SqlConnection,
+  villageId: string,
+  firstDate: string,
+  days: DailyProgress[],
+): Promise<void> {
+  await connection.runAsync('DELETE FROM dailyProgress WHERE villageId = ? AND date >= ?', [
+    villageId,
+    firstDate,
+  ]);
   await upsertVillageRows(connection, dailyProgressTable, villageId, days);
 }
 
-export async function recordDailyProgress(connection: SqlConnection, change: StateChange): Promise<void> {
+export async function recordDailyProgress(
+  connection: SqlConnection,
+  change: StateChange,
+): Promise<void> {
   const { before, after, changedAt } = change;
   const villageId = after.village.id;
-  const undoesImportOrSetup = getUndoneExportAt(change) !== null || (hasBuildings(before.state) && !hasBuildings(after.state));
-  const undoneDate = undoesImportOrSetup && (await selectFirstDateOfImport(connection, villageId, before.village.importUpdatedAt));
+  const undoesImportOrSetup =
+    getUndoneExportAt(change) !== null ||
+    (hasBuildings(before.state) && !hasBuildings(after.state));
+  const undoneDate =
+    undoesImportOrSetup &&
+    (await selectFirstDateOfImport(connection, villageId, before.village.importUpdatedAt));
   if (undoneDate) {
-    return replaceDays(connection, villageId, undoneDate, measureDays(after, undoneDate, changedAt));
+    return replaceDays(
+      connection,
+      villageId,
+      undoneDate,
+      measureDays(after, undoneDate, changedAt),
+    );
   }
-  const [lastDay] = await selectRows(connection, dailyProgressTable, 'WHERE villageId = ? ORDER BY date DESC LIMIT 1', [villageId]);
+  const [lastDay] = await selectRows(
+    connection,
+    dailyProgressTable,
+    'WHERE villageId = ? ORDER BY date DESC LIMIT 1',
+    [villageId],
+  );
   const days = listChangedDays(change, lastDay?.date ?? null);
   if (days[0]) {
     await replaceDays(connection, villageId, days[0].date, days);

@@ -1,4 +1,8 @@
-import { snapshotSummarySchema, type Snapshot, type SnapshotSummary } from '../domain/snapshots/snapshot';
+import {
+  snapshotSummarySchema,
+  type Snapshot,
+  type SnapshotSummary,
+} from '../domain/snapshots/snapshot';
 import type { SqlConnection } from './database';
 import { decodeRow, defineTable, selectRows } from './table';
 import { snapshotsTable } from './tables/historyTables';
@@ -8,7 +12,10 @@ const SUMMARY_COLUMNS = Object.keys(snapshotSummarySchema.shape).join();
 const BY_IDS_CLAUSE = 'WHERE villageId = ? AND id IN (SELECT value FROM json_each(?))';
 
 /** Selects the village's snapshots without their bodies, newest first. */
-export async function selectSnapshotSummaries(connection: SqlConnection, villageId: string): Promise<SnapshotSummary[]> {
+export async function selectSnapshotSummaries(
+  connection: SqlConnection,
+  villageId: string,
+): Promise<SnapshotSummary[]> {
   const rows = await connection.getAllAsync(
     `SELECT ${SUMMARY_COLUMNS} FROM snapshots WHERE villageId = ? ORDER BY takenAt DESC, rowid DESC`,
     [villageId],
@@ -17,10 +24,24 @@ export async function selectSnapshotSummaries(connection: SqlConnection, village
 }
 
 /** Selects the snapshots with the given ids, oldest first. */
-export function selectSnapshots(connection: SqlConnection, villageId: string, snapshotIds: string[]): Promise<Snapshot[]> {
-  return selectRows(connection, snapshotsTable, `${BY_IDS_CLAUSE} ORDER BY takenAt, rowid`, [villageId, JSON.stringify(snapshotIds)]);
+export function selectSnapshots(
+  connection: SqlConnection,
+  villageId: string,
+  snapshotIds: string[],
+): Promise<Snapshot[]> {
+  return selectRows(connection, snapshotsTable, `${BY_IDS_CLAUSE} ORDER BY takenAt, rowid`, [
+    villageId,
+    JSON.stringify(snapshotIds),
+  ]);
 }
 
-export async function deleteSnapshotRows(connection: SqlConnection, villageId: string, snapshotIds: string[]): Promise<void> {
-  await connection.runAsync(`DELETE FROM snapshots ${BY_IDS_CLAUSE}`, [villageId, JSON.stringify(snapshotIds)]);
+export async function deleteSnapshotRows(
+  connection: SqlConnection,
+  villageId: string,
+  snapshotIds: string[],
+): Promise<void> {
+  await connection.runAsync(`DELETE FROM snapshots ${BY_IDS_CLAUSE}`, [
+    villageId,
+    JSON.stringify(snapshotIds),
+  ]);
 }

@@ -9,7 +9,10 @@ import { selectRows } from './table';
 import { upgradeLogTable } from './tables/historyTables';
 import { upsertVillageRows } from './villageRows';
 
-export async function recordUpgrades(connection: SqlConnection, change: StateChange): Promise<void> {
+export async function recordUpgrades(
+  connection: SqlConnection,
+  change: StateChange,
+): Promise<void> {
   const villageId = change.after.village.id;
   const steps = listAffectedSteps(change.before.state, change.after.state);
   const storedEntries = await selectRows(
@@ -19,12 +22,19 @@ export async function recordUpgrades(connection: SqlConnection, change: StateCha
     [villageId, JSON.stringify(steps.map((step) => step.stepKey))],
   );
   const storedByStep = groupBy(storedEntries, (entry) => entry.stepKey);
-  const entries = steps.flatMap((step) => reconcileStep(step, storedByStep.get(step.stepKey) ?? [], change));
+  const entries = steps.flatMap((step) =>
+    reconcileStep(step, storedByStep.get(step.stepKey) ?? [], change),
+  );
   await upsertVillageRows(connection, upgradeLogTable, villageId, entries);
 }
 
 /** Selects what finished from `firstAt` to `lastAt` inclusive, in order of completion. */
-export async function selectFinishedUpgrades(connection: SqlConnection, villageId: string, firstAt: number, lastAt: number): Promise<FinishedUpgrade[]> {
+export async function selectFinishedUpgrades(
+  connection: SqlConnection,
+  villageId: string,
+  firstAt: number,
+  lastAt: number,
+): Promise<FinishedUpgrade[]> {
   const rows = await connection.getAllAsync(
     `SELECT stepKey, gameId, kind, level, COUNT(*) AS count FROM upgradeLog
      WHERE villageId = ? AND status = 'counted' AND finishesAt BETWEEN ? AND ?
@@ -35,7 +45,11 @@ export async function selectFinishedUpgrades(connection: SqlConnection, villageI
 }
 
 /** Sums the costs, in the mission's currency, of the upgrades that started during the mission. */
-export async function sumInvestment(connection: SqlConnection, villageId: string, { currency, startsAt, endsAt }: Mission): Promise<number> {
+export async function sumInvestment(
+  connection: SqlConnection,
+  villageId: string,
+  { currency, startsAt, endsAt }: Mission,
+): Promise<number> {
   const [row] = await connection.getAllAsync(
     `SELECT TOTAL(cost) AS amount FROM upgradeLog
      WHERE villageId = ? AND status = 'counted' AND currency = ? AND startedAt >= ? AND startedAt < ?`,

@@ -48,14 +48,20 @@ function measureDay({ state, village }: VillageRecord, date: string, now: number
 }
 
 /** Measures `firstDate` and each later day on which a timer ended by `now`, in date order. */
-export function measureDays(record: VillageRecord, firstDate: string, now: number): DailyProgress[] {
+export function measureDays(
+  record: VillageRecord,
+  firstDate: string,
+  now: number,
+): DailyProgress[] {
   if (!hasBuildings(record.state)) {
     return [];
   }
   const finishDates = listEndedTimers(record.state, now)
     .map((timer) => getLocalDate(calculateFinishTime(record.state, timer)))
     .filter((date) => date > firstDate);
-  return [...new Set([firstDate, ...finishDates])].sort().map((date) => measureDay(record, date, now));
+  return [...new Set([firstDate, ...finishDates])]
+    .sort()
+    .map((date) => measureDay(record, date, now));
 }
 
 /** Returns the first day that the new state of `change` describes. */
@@ -74,7 +80,10 @@ function getFirstChangedDate(change: StateChange, lastStoredDate: string): strin
  * Lists the days that passed under the previous state, then those of the new one. They replace the
  * stored rows from their first date on. `lastStoredDate` is null for a village without history.
  */
-export function listChangedDays(change: StateChange, lastStoredDate: string | null): DailyProgress[] {
+export function listChangedDays(
+  change: StateChange,
+  lastStoredDate: string | null,
+): DailyProgress[] {
   const { before, after, changedAt } = change;
   const firstDate = getFirstChangedDate(change, lastStoredDate ?? '');
   const elapsedDays =

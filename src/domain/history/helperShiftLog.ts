@@ -5,7 +5,12 @@ import { getLevel } from '../village/structures';
 import type { StateChange, VillageRecord } from '../village/villageRecord';
 import type { VillageState } from '../village/villageState';
 import { calculateFinishTime } from '../workers/finishTime';
-import { getCooldownEnd, HELPER_COOLDOWN_MS, HELPER_ID_BY_WORKER_TYPE, listShiftStarts } from '../workers/helperShifts';
+import {
+  getCooldownEnd,
+  HELPER_COOLDOWN_MS,
+  HELPER_ID_BY_WORKER_TYPE,
+  listShiftStarts,
+} from '../workers/helperShifts';
 import { estimateStartTime, getObservation } from './observation';
 
 /** Covers the drift of the game's cooldown counter between two exports. */
@@ -23,7 +28,9 @@ export type HelperShift = z.infer<typeof helperShiftSchema>;
 
 /** Lists the village's helpers that work shifts. */
 export function listOwnedHelperIds(state: VillageState): number[] {
-  return Object.values(HELPER_ID_BY_WORKER_TYPE).filter((helperId) => getLevel(state, helperId) > 0);
+  return Object.values(HELPER_ID_BY_WORKER_TYPE).filter(
+    (helperId) => getLevel(state, helperId) > 0,
+  );
 }
 
 /** A shift outside the known cooldown starts a work day of its own. */
@@ -54,7 +61,8 @@ export function listRecordShifts({ state, village }: VillageRecord, now: number)
 function isSameShift(known: HelperShift, reported: HelperShift): boolean {
   const msUntilDayEnd = reported.workDayEndsAt - known.startsAt;
   const startsInWorkDay = msUntilDayEnd > DRIFT_TOLERANCE_MS && msUntilDayEnd <= HELPER_COOLDOWN_MS;
-  const hasSameWorkDay = Math.abs(known.workDayEndsAt - reported.workDayEndsAt) < HELPER_COOLDOWN_MS / 2;
+  const hasSameWorkDay =
+    Math.abs(known.workDayEndsAt - reported.workDayEndsAt) < HELPER_COOLDOWN_MS / 2;
   return known.helperId === reported.helperId && (hasSameWorkDay || startsInWorkDay);
 }
 

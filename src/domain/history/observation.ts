@@ -21,20 +21,29 @@ export function getObservation({ before, after, source, changedAt }: StateChange
   if (previousExportAt === null) {
     return { type: 'baseline', observedAt, previousExportAt };
   }
-  return { type: observedAt < previousExportAt ? 'olderExport' : 'export', observedAt, previousExportAt };
+  return {
+    type: observedAt < previousExportAt ? 'olderExport' : 'export',
+    observedAt,
+    previousExportAt,
+  };
 }
 
 /** Returns the export time of the import that `change` undoes, or null. */
 export function getUndoneExportAt({ before, after, source }: StateChange): number | null {
   const exportedAt = before.village.importUpdatedAt;
-  return source === 'undo' && (exportedAt ?? 0) > (after.village.importUpdatedAt ?? 0) ? exportedAt : null;
+  return source === 'undo' && (exportedAt ?? 0) > (after.village.importUpdatedAt ?? 0)
+    ? exportedAt
+    : null;
 }
 
 /**
  * Dates an event that `observation` is the first to show. An `estimatedAt` before the previous
  * export or after the observation is impossible, and is replaced by the time of the observation.
  */
-export function estimateStartTime({ observedAt, previousExportAt }: Observation, estimatedAt: number): number {
+export function estimateStartTime(
+  { observedAt, previousExportAt }: Observation,
+  estimatedAt: number,
+): number {
   return estimatedAt >= (previousExportAt ?? 0) ? Math.min(estimatedAt, observedAt) : observedAt;
 }
 

@@ -40,7 +40,9 @@ export function buildProgressSeries(
     return [];
   }
   const series: DailyProgress[] = [];
-  for (const date of eachDayOfInterval({ start: getDayStart(latest.date), end: now }).map(getLocalDate)) {
+  for (const date of eachDayOfInterval({ start: getDayStart(latest.date), end: now }).map(
+    getLocalDate,
+  )) {
     latest = daysByDate.get(date) ?? latest;
     series.push({ ...latest, date });
   }

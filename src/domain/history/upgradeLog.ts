@@ -20,24 +20,40 @@ interface PreviousCopy {
 /** A copy after the change: its job while it runs the step, or null once it has completed it. */
 type CurrentCopy = { endsAt: number; finishesAt: number } | null;
 
-const UNDATED = { status: 'counted', startedAt: null, finishesAt: null, cost: null, currency: null } as const;
+const UNDATED = {
+  status: 'counted',
+  startedAt: null,
+  finishesAt: null,
+  cost: null,
+  currency: null,
+} as const;
 
 /** Reorders `previous` to line up with `current`. A job whose finish time is unchanged keeps its entry. */
 function alignCopies(previous: PreviousCopy[], current: CurrentCopy[]): PreviousCopy[] {
   const unmatched = [...previous];
   const matches = current.map((job) => {
-    const index = job ? unmatched.findIndex(({ entry }) => entry.finishesAt === job.finishesAt) : -1;
+    const index = job
+      ? unmatched.findIndex(({ entry }) => entry.finishesAt === job.finishesAt)
+      : -1;
     return index === -1 ? undefined : unmatched.splice(index, 1)[0];
   });
   return [...matches.flatMap((match) => match ?? unmatched.shift() ?? []), ...unmatched];
 }
 
-function isNewUpgrade({ entry, isLogged, isStarted }: PreviousCopy, { type }: Observation): boolean {
+function isNewUpgrade(
+  { entry, isLogged, isStarted }: PreviousCopy,
+  { type }: Observation,
+): boolean {
   const canGain = type !== 'baseline' && type !== 'undo';
   return canGain && !isStarted && (!isLogged || entry.status === 'cancelled');
 }
 
-function createEntry(blank: UpgradeEntry, job: CurrentCopy, observation: Observation, settings: Settings): UpgradeEntry {
+function createEntry(
+  blank: UpgradeEntry,
+  job: CurrentCopy,
+  observation: Observation,
+  settings: Settings,
+): UpgradeEntry {
   const { type, observedAt } = observation;
   const dates = { startedAt: observedAt, finishesAt: job?.finishesAt ?? observedAt };
   const upgrade = findStepUpgrade(blank, blank.copyIndex);
@@ -45,20 +61,33 @@ function createEntry(blank: UpgradeEntry, job: CurrentCopy, observation: Observa
     return { ...blank, ...UNDATED, ...dates };
   }
   // An export has no start times, so the start is the end minus the duration.
-  const durationMs = secondsToMilliseconds(getEffectivePrice(upgrade, settings, observedAt).seconds);
-  const startedAt = type === 'logging' ? observedAt : estimateStartTime(observation, (job?.endsAt ?? observedAt) - durationMs);
+  const durationMs = secondsToMilliseconds(
+    getEffectivePrice(upgrade, settings, observedAt).seconds,
+  );
+  const startedAt =
+    type === 'logging'
+      ? observedAt
+      : estimateStartTime(observation, (job?.endsAt ?? observedAt) - durationMs);
   const { cost, currency } = getEffectivePrice(upgrade, settings, startedAt);
   return { ...blank, ...dates, status: 'counted', startedAt, cost, currency };
 }
 
-function continueEntry({ entry, isStarted }: PreviousCopy, job: CurrentCopy, observation: Observation): UpgradeEntry {
+function continueEntry(
+  { entry, isStarted }: PreviousCopy,
+  job: CurrentCopy,
+  observation: Observation,
+): UpgradeEntry {
   const known = observation.type === 'baseline' && !isStarted ? { ...entry, ...UNDATED } : entry;
-  const completedAt = known.finishesAt === null ? null : Math.min(known.finishesAt, observation.observedAt);
+  const completedAt =
+    known.finishesAt === null ? null : Math.min(known.finishesAt, observation.observedAt);
   return { ...known, status: 'counted', finishesAt: job?.finishesAt ?? completedAt };
 }
 
 /** Returns the status of an entry whose copy no longer has or runs the step. */
-function getRemovalStatus({ gameId, kind, finishesAt }: UpgradeEntry, { type, previousExportAt }: Observation): UpgradeEntry['status'] {
+function getRemovalStatus(
+  { gameId, kind, finishesAt }: UpgradeEntry,
+  { type, previousExportAt }: Observation,
+): UpgradeEntry['status'] {
   if (type === 'olderExport') {
     return 'suspended';
   }
@@ -67,11 +96,17 @@ function getRemovalStatus({ gameId, kind, finishesAt }: UpgradeEntry, { type, pr
     return 'cancelled';
   }
   // The game itself removes finished supercharges and modules.
-  return type === 'export' && isTemporaryUpgrade({ item: getItem(gameId), kind }) ? 'counted' : 'suspended';
+  return type === 'export' && isTemporaryUpgrade({ item: getItem(gameId), kind })
+    ? 'counted'
+    : 'suspended';
 }
 
 /** Returns the entries of `step` to write for `change`. `storedEntries` are those in the log. */
-export function reconcileStep(step: UpgradeStep, storedEntries: UpgradeEntry[], change: StateChange): UpgradeEntry[] {
+export function reconcileStep(
+  step: UpgradeStep,
+  storedEntries: UpgradeEntry[],
+  change: StateChange,
+): UpgradeEntry[] {
   const { before, after } = change;
   const observation = getObservation(change);
   const jobs = listStepTimers(after.state, step).map((timer) => ({
@@ -88,7 +123,11 @@ export function reconcileStep(step: UpgradeStep, storedEntries: UpgradeEntry[], 
   const current = [...Array<CurrentCopy>(completedAfter - firstIndex).fill(null), ...jobs];
   const storedByIndex = new Map(storedEntries.map((entry) => [entry.copyIndex, entry]));
   const previous = createRange(Math.max(startedCount, current.length)).map((offset) => ({
-    entry: storedByIndex.get(firstIndex + offset) ?? { ...step, ...UNDATED, copyIndex: firstIndex + offset },
+    entry: storedByIndex.get(firstIndex + offset) ?? {
+      ...step,
+      ...UNDATED,
+      copyIndex: firstIndex + offset,
+    },
     isLogged: storedByIndex.has(firstIndex + offset),
     isStarted: offset < startedCount,
   }));
@@ -103,6 +142,12 @@ export function reconcileStep(step: UpgradeStep, storedEntries: UpgradeEntry[], 
   }
 
   return alignCopies(previous, current)
-    .map((copy, offset) => ({ ...updateEntry(copy, current[offset]), copyIndex: firstIndex + offset }))
-    .filter(({ finishesAt, status, copyIndex }) => finishesAt !== null || status === 'suspended' || storedByIndex.has(copyIndex));
+    .map((copy, offset) => ({
+      ...updateEntry(copy, current[offset]),
+      copyIndex: firstIndex + offset,
+    }))
+    .filter(
+      ({ finishesAt, status, copyIndex }) =>
+        finishesAt !== null || status === 'suspended' || storedByIndex.has(copyIndex),
+    );
 }

@@ -1,5 +1,12 @@
 import { createRange, sumBy } from '../../utils/collections';
-import { catalog, findItem, findLevel, getFirstLevel, getItem, getLastLevel } from '../catalog/catalog';
+import {
+  catalog,
+  findItem,
+  findLevel,
+  getFirstLevel,
+  getItem,
+  getLastLevel,
+} from '../catalog/catalog';
 import type { GameItem } from '../catalog/types';
 import { hasCompletedGearUp } from '../planner/gearUps';
 import { createGearUpUpgrade, createUpgrade, type Upgrade } from '../planner/upgrade';
@@ -22,13 +29,16 @@ function createStep(item: GameItem, kind: UpgradeStep['kind'], reachedLevel: num
 
 function findTimerStep(timer: Timer): UpgradeStep | undefined {
   const item = findItem(timer.gameId);
-  return item && timer.kind !== 'weapon' ? createStep(item, timer.kind, getTimerTarget(timer).level) : undefined;
+  return item && timer.kind !== 'weapon'
+    ? createStep(item, timer.kind, getTimerTarget(timer).level)
+    : undefined;
 }
 
 /** The first level of a unit, a module or a piece of equipment is granted, not bought. */
 function isGrantedLevel({ gameId, kind, level }: UpgradeStep): boolean {
   const item = getItem(gameId);
-  const isGranted = item.unlockedBy !== undefined || item.kind === 'module' || item.kind === 'equipment';
+  const isGranted =
+    item.unlockedBy !== undefined || item.kind === 'module' || item.kind === 'equipment';
   return kind === 'level' && isGranted && level <= getFirstLevel(item);
 }
 
@@ -45,11 +55,16 @@ export function listAffectedSteps(before: VillageState, after: VillageState): Up
       .map((item) => createStep(item, 'gearUp', 0)),
     ...[...before.timers, ...after.timers].flatMap((timer) => findTimerStep(timer) ?? []),
   ];
-  return [...new Map(steps.map((step) => [step.stepKey, step])).values()].filter((step) => !isGrantedLevel(step));
+  return [...new Map(steps.map((step) => [step.stepKey, step])).values()].filter(
+    (step) => !isGrantedLevel(step),
+  );
 }
 
 /** Copies that a merge consumed have completed every level. */
-export function countCompletedCopies(state: VillageState, { gameId, kind, level }: UpgradeStep): number {
+export function countCompletedCopies(
+  state: VillageState,
+  { gameId, kind, level }: UpgradeStep,
+): number {
   const structures = getStructures(state, gameId);
   switch (kind) {
     case 'gearUp':
@@ -57,19 +72,29 @@ export function countCompletedCopies(state: VillageState, { gameId, kind, level 
     case 'supercharge':
       return sumBy(structures, (group) => (group.superchargeLevel >= level ? group.count : 0));
     case 'level':
-      return countMergedCopies(state, gameId) + sumBy(structures, (group) => (group.level >= level ? group.count : 0));
+      return (
+        countMergedCopies(state, gameId) +
+        sumBy(structures, (group) => (group.level >= level ? group.count : 0))
+      );
   }
 }
 
 /** Lists the timers that run `step`, soonest first. */
 export function listStepTimers(state: VillageState, step: UpgradeStep): Timer[] {
   return state.timers
-    .filter((timer) => timer.gameId === step.gameId && findTimerStep(timer)?.stepKey === step.stepKey)
-    .sort((first, second) => calculateFinishTime(state, first) - calculateFinishTime(state, second));
+    .filter(
+      (timer) => timer.gameId === step.gameId && findTimerStep(timer)?.stepKey === step.stepKey,
+    )
+    .sort(
+      (first, second) => calculateFinishTime(state, first) - calculateFinishTime(state, second),
+    );
 }
 
 /** Returns undefined for a level that is newer than the catalog. */
-export function findStepUpgrade({ gameId, kind, level }: UpgradeStep, copyIndex: number): Upgrade | undefined {
+export function findStepUpgrade(
+  { gameId, kind, level }: UpgradeStep,
+  copyIndex: number,
+): Upgrade | undefined {
   const item = getItem(gameId);
   if (kind === 'gearUp') {
     return item.gearUp && createGearUpUpgrade(item, item.gearUp, level);

@@ -5,7 +5,13 @@ import { formatCompactNumber, formatCount, formatExactNumber } from '../../utils
 import { CURRENCY_LABELS } from '../catalog/labels';
 import { idSchema, instantSchema } from '../fields';
 
-export const MISSION_CURRENCIES = ['gold', 'elixir', 'darkElixir', 'builderGold', 'builderElixir'] as const;
+export const MISSION_CURRENCIES = [
+  'gold',
+  'elixir',
+  'darkElixir',
+  'builderGold',
+  'builderElixir',
+] as const;
 export type MissionCurrency = (typeof MISSION_CURRENCIES)[number];
 
 export const MAX_MISSION_DAY_COUNT = 365;
@@ -33,10 +39,19 @@ export interface TrackedMission extends Mission {
 export type MissionStatus = 'active' | 'completed' | 'expired';
 
 export function createMission(draft: MissionDraft, id: string, startsAt: number): Mission {
-  return { ...draft, id, kind: draft.currency ? 'resourceInvest' : 'helperUse', correction: 0, startsAt };
+  return {
+    ...draft,
+    id,
+    kind: draft.currency ? 'resourceInvest' : 'helperUse',
+    correction: 0,
+    startsAt,
+  };
 }
 
-export function getMissionStatus({ progress, target, endsAt }: TrackedMission, now: number): MissionStatus {
+export function getMissionStatus(
+  { progress, target, endsAt }: TrackedMission,
+  now: number,
+): MissionStatus {
   if (progress >= target) {
     return 'completed';
   }
@@ -53,14 +68,20 @@ export function findEndDateProblem(endsAt: number, now: number): string | null {
   if (endsAt <= now) {
     return 'Pick today or a later day.';
   }
-  return endsAt > getMissionEnd(addDays(now, MAX_MISSION_DAY_COUNT)) ? 'A mission lasts a year at most.' : null;
+  return endsAt > getMissionEnd(addDays(now, MAX_MISSION_DAY_COUNT))
+    ? 'A mission lasts a year at most.'
+    : null;
 }
 
 /** Formats 50000000 as "50M", unless the short form would round it. */
 function formatTarget(target: number): string {
-  return Number(target.toPrecision(3)) === target ? formatCompactNumber(target) : formatExactNumber(target);
+  return Number(target.toPrecision(3)) === target
+    ? formatCompactNumber(target)
+    : formatExactNumber(target);
 }
 
 export function getMissionTitle({ currency, target }: MissionDraft): string {
-  return currency ? `Invest ${formatTarget(target)} ${CURRENCY_LABELS[currency]}` : `Use ${formatCount(target, 'helper shift')}`;
+  return currency
+    ? `Invest ${formatTarget(target)} ${CURRENCY_LABELS[currency]}`
+    : `Use ${formatCount(target, 'helper shift')}`;
 }

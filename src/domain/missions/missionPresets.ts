@@ -31,8 +31,13 @@ export function listMissionPresets(context: PlanningContext): MissionDraft[] {
   );
   const resourceDrafts = MISSION_CURRENCIES.map((currency) => ({
     currency,
-    target: roundTargetDown(sumBy(prices, (price) => (price.currency === currency ? price.cost : 0))),
+    target: roundTargetDown(
+      sumBy(prices, (price) => (price.currency === currency ? price.cost : 0)),
+    ),
     endsAt,
   }));
-  return [{ currency: null, target: helperIds.length * PRESET_DAY_COUNT, endsAt }, ...resourceDrafts].filter(({ target }) => target > 0);
+  return [
+    { currency: null, target: helperIds.length * PRESET_DAY_COUNT, endsAt },
+    ...resourceDrafts,
+  ].filter(({ target }) => target > 0);
 }

@@ -50,7 +50,11 @@ function convertAmount(text: string): number {
 }
 
 /** Validates a typed amount of `currency`, or a number of helper shifts when `currency` is null. */
-export function parseAmount(input: string, currency: MissionCurrency | null, minAmount: number): AmountResult {
+export function parseAmount(
+  input: string,
+  currency: MissionCurrency | null,
+  minAmount: number,
+): AmountResult {
   const text = normalizeAmount(input);
   const amount = convertAmount(text);
   const maxAmount = currency ? MAX_RESOURCE_AMOUNT : MAX_SHIFT_COUNT;
@@ -58,10 +62,15 @@ export function parseAmount(input: string, currency: MissionCurrency | null, min
     return { ok: false, message: `Enter ${formatExactNumber(maxAmount)} or less.` };
   }
   if (!Number.isInteger(amount)) {
-    return { ok: false, message: `Enter a whole number, such as ${currency ? '800000 or 1.5M' : '7'}.` };
+    return {
+      ok: false,
+      message: `Enter a whole number, such as ${currency ? '800000 or 1.5M' : '7'}.`,
+    };
   }
   if (AMBIGUOUS_NUMBER.test(text)) {
     return { ok: false, message: 'That separator can be read two ways. Write the amount in full.' };
   }
-  return amount < minAmount ? { ok: false, message: `Enter ${minAmount} or more.` } : { ok: true, amount };
+  return amount < minAmount
+    ? { ok: false, message: `Enter ${minAmount} or more.` }
+    : { ok: true, amount };
 }

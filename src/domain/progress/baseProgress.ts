@@ -32,7 +32,10 @@ export interface BaseProgress {
   areas: AreaProgress[];
 }
 
-export function createProgress(completedLevelCount: number, remainingLevelCount: number): LevelProgress {
+export function createProgress(
+  completedLevelCount: number,
+  remainingLevelCount: number,
+): LevelProgress {
   const levelCount = completedLevelCount + remainingLevelCount;
   const percent = levelCount === 0 ? 0 : (100 * completedLevelCount) / levelCount;
   return { completedLevelCount, remainingLevelCount, percent };
@@ -81,7 +84,9 @@ function measureBase(state: VillageState, base: Base): BaseProgress {
 }
 
 const measureHomeVillage = memoizeByReference((state: VillageState) => measureBase(state, 'home'));
-const measureBuilderBase = memoizeByReference((state: VillageState) => measureBase(state, 'builder'));
+const measureBuilderBase = memoizeByReference((state: VillageState) =>
+  measureBase(state, 'builder'),
+);
 
 /** Measures `base` against its current hall, once for each state. `state` must be resolved. */
 export function calculateBaseProgress(state: VillageState, base: Base): BaseProgress {

@@ -46,12 +46,19 @@ function countNetLevels({ item, kind, fromLevel, toLevel, count }: LevelChange):
 
 /** Groups the level differences by base and area, in display order. */
 export function listAreaDifferences(before: VillageState, after: VillageState): AreaDifference[] {
-  const allChanges = listLevelChanges(before, after).sort((first, second) => getAreaRank(first.item) - getAreaRank(second.item));
+  const allChanges = listLevelChanges(before, after).sort(
+    (first, second) => getAreaRank(first.item) - getAreaRank(second.item),
+  );
   return BASES.flatMap((base) => {
     const changesByTitle = groupBy(
       allChanges.filter(({ item }) => item.base === base),
       ({ item }) => getAreaTitle(item),
     );
-    return [...changesByTitle].map(([title, changes]) => ({ base, title, netLevelCount: sumBy(changes, countNetLevels), changes }));
+    return [...changesByTitle].map(([title, changes]) => ({
+      base,
+      title,
+      netLevelCount: sumBy(changes, countNetLevels),
+      changes,
+    }));
   });
 }

@@ -10,4 +10,9 @@ export const upgradeLogTable = defineTable('upgradeLog', upgradeEntrySchema);
 export const helperShiftsTable = defineTable('helperShifts', helperShiftSchema);
 
 /** A village's past. A restore unites these rows by primary key instead of replacing them. */
-export const HISTORY_TABLES: Table[] = [snapshotsTable, dailyProgressTable, upgradeLogTable, helperShiftsTable];
+export const HISTORY_TABLES: Table[] = [
+  snapshotsTable,
+  dailyProgressTable,
+  upgradeLogTable,
+  helperShiftsTable,
+];

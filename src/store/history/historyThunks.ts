@@ -10,17 +10,30 @@ import { selectFinishedUpgrades } from '../../storage/upgradeLogRepository';
 import type { AppThunk } from '../types';
 
 /** Loads today and the `dayCount` days before it, or every day when `dayCount` is null. */
-export function loadProgressSeries(record: VillageRecord, now: number, dayCount: number | null): AppThunk<Promise<DailyProgress[]>> {
+export function loadProgressSeries(
+  record: VillageRecord,
+  now: number,
+  dayCount: number | null,
+): AppThunk<Promise<DailyProgress[]>> {
   return async (_dispatch, _getState, { database }) => {
     const minDate = getLocalDate(dayCount === null ? 0 : subDays(now, dayCount));
-    const storedDays = await database.runTransaction((connection) => selectDailyProgress(connection, record.village.id, minDate));
+    const storedDays = await database.runTransaction((connection) =>
+      selectDailyProgress(connection, record.village.id, minDate),
+    );
     return buildProgressSeries(storedDays, record, now, minDate);
   };
 }
 
 /** Loads what finished on the local days from `firstDate` to `lastDate`. */
-export function loadFinishedUpgrades(record: VillageRecord, now: number, firstDate: string, lastDate = firstDate): AppThunk<Promise<FinishedUpgrade[]>> {
+export function loadFinishedUpgrades(
+  record: VillageRecord,
+  now: number,
+  firstDate: string,
+  lastDate = firstDate,
+): AppThunk<Promise<FinishedUpgrade[]>> {
   const lastAt = Math.min(endOfDay(getDayStart(lastDate)).getTime(), getKnownTime(record, now));
   return (_dispatch, _getState, { database }) =>
-    database.runTransaction((connection) => selectFinishedUpgrades(connection, record.village.id, getDayStart(firstDate), lastAt));
+    database.runTransaction((connection) =>
+      selectFinishedUpgrades(connection, record.village.id, getDayStart(firstDate), lastAt),
+    );
 }

@@ -1,7 +1,11 @@
 import type { SnapshotSummary } from '../../domain/snapshots/snapshot';
 import { decodeSnapshotBody } from '../../domain/snapshots/snapshotCodec';
 import type { ComparedState } from '../../domain/snapshots/snapshotComparison';
-import { deleteSnapshotRows, selectSnapshots, selectSnapshotSummaries } from '../../storage/snapshotRepository';
+import {
+  deleteSnapshotRows,
+  selectSnapshots,
+  selectSnapshotSummaries,
+} from '../../storage/snapshotRepository';
 import { formatCount } from '../../utils/formatNumber';
 import { commitChange } from '../commitChange';
 import { noticeShown } from '../noticeSlice';
@@ -10,13 +14,19 @@ import { getWritableRecord } from '../villages/changeVillage';
 import { saveSnapshot } from '../villages/importThunks';
 
 export function loadSnapshotSummaries(villageId: string): AppThunk<Promise<SnapshotSummary[]>> {
-  return (_dispatch, _getState, { database }) => database.runTransaction((connection) => selectSnapshotSummaries(connection, villageId));
+  return (_dispatch, _getState, { database }) =>
+    database.runTransaction((connection) => selectSnapshotSummaries(connection, villageId));
 }
 
 /** Loads the states of the snapshots that still exist, oldest first. */
-export function loadSnapshotStates(villageId: string, snapshotIds: string[]): AppThunk<Promise<ComparedState[]>> {
+export function loadSnapshotStates(
+  villageId: string,
+  snapshotIds: string[],
+): AppThunk<Promise<ComparedState[]>> {
   return async (_dispatch, _getState, { database }) => {
-    const snapshots = await database.runTransaction((connection) => selectSnapshots(connection, villageId, snapshotIds));
+    const snapshots = await database.runTransaction((connection) =>
+      selectSnapshots(connection, villageId, snapshotIds),
+    );
     return snapshots.map(({ takenAt, body }) => ({ takenAt, state: decodeSnapshotBody(body) }));
   };
 }
@@ -28,9 +38,16 @@ export function takeSnapshot(villageId: string): AppThunk<Promise<boolean>> {
   });
 }
 
-export function deleteSnapshots(villageId: string, snapshotIds: string[]): AppThunk<Promise<boolean>> {
+export function deleteSnapshots(
+  villageId: string,
+  snapshotIds: string[],
+): AppThunk<Promise<boolean>> {
   return commitChange(async ({ connection, state }) => {
-    await deleteSnapshotRows(connection, getWritableRecord(state, villageId).village.id, snapshotIds);
+    await deleteSnapshotRows(
+      connection,
+      getWritableRecord(state, villageId).village.id,
+      snapshotIds,
+    );
     return [noticeShown({ message: `${formatCount(snapshotIds.length, 'snapshot')} deleted` })];
   });
 }
