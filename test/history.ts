@@ -27,7 +27,9 @@ export async function openHistoryVillage(sections?: Record<string, unknown>) {
   }
 
   function importExport(options: Record<string, unknown>) {
-    return runChange(applyImport(parseExportText(createExportText({ exportedAt: getNow(), ...options }))));
+    return runChange(
+      applyImport(parseExportText(createExportText({ exportedAt: getNow(), ...options }))),
+    );
   }
 
   if (sections) {
@@ -43,17 +45,31 @@ export async function openHistoryVillage(sections?: Record<string, unknown>) {
     importExport,
     advanceTime: (elapsedMs: number) => device.clock.setValue(getNow() + elapsedMs),
     logStart(gameId: number) {
-      const option = listPermanentOptions(getState()).find(({ copy }) => copy.gameId === gameId && copy.level > 0);
-      return runChange(logUpgradeStart(villageId, option, findAvailableWorker(getState(), option.upgrade.workerType)));
+      const option = listPermanentOptions(getState()).find(
+        ({ copy }) => copy.gameId === gameId && copy.level > 0,
+      );
+      return runChange(
+        logUpgradeStart(
+          villageId,
+          option,
+          findAvailableWorker(getState(), option.upgrade.workerType),
+        ),
+      );
     },
     startMission: (currency: MissionCurrency | null, target = 999, endsAt = NOW + 30 * DAY_MS) =>
       runChange(startMission(villageId, { currency, target, endsAt })),
-    readMissionProgress: async () => (await store.dispatch(loadMissions(getRecord(), getNow())))[0].progress,
-    readSeries: (dayCount: number | null = null) => store.dispatch(loadProgressSeries(getRecord(), getNow(), dayCount)),
+    readMissionProgress: async () =>
+      (await store.dispatch(loadMissions(getRecord(), getNow())))[0].progress,
+    readSeries: (dayCount: number | null = null) =>
+      store.dispatch(loadProgressSeries(getRecord(), getNow(), dayCount)),
     /** Describes what finished on the days that are `firstOffset` to `lastOffset` days after `NOW`. */
     async readFinished(firstOffset: number, lastOffset = firstOffset) {
-      const [firstDate, lastDate] = [firstOffset, lastOffset].map((offset) => getLocalDate(NOW + offset * DAY_MS));
-      const upgrades = await store.dispatch(loadFinishedUpgrades(getRecord(), getNow(), firstDate, lastDate));
+      const [firstDate, lastDate] = [firstOffset, lastOffset].map((offset) =>
+        getLocalDate(NOW + offset * DAY_MS),
+      );
+      const upgrades = await store.dispatch(
+        loadFinishedUpgrades(getRecord(), getNow(), firstDate, lastDate),
+      );
       return upgrades.map(({ gameId, level, count }) => `${count} ${getItemName(gameId)} ${level}`);
     },
   };

@@ -4,10 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { instantSchema, levelSchema } from '../fields';
 import { calculateBaseProgress } from '../progress/baseProgress';
-import { listEndedTimers, resolveState } from '../village/resolveState';
+import { resolveState } from '../village/resolveState';
 import { getHallLevel, hasBuildings } from '../village/structures';
 import type { StateChange, VillageRecord } from '../village/villageRecord';
-import { calculateFinishTime } from '../workers/finishTime';
+import { listEndedJobs } from '../workers/jobs';
 import { getObservation } from './observation';
 
 /** The village at the end of a day. A day without a row equals the day before it. */
@@ -56,8 +56,8 @@ export function measureDays(
   if (!hasBuildings(record.state)) {
     return [];
   }
-  const finishDates = listEndedTimers(record.state, now)
-    .map((timer) => getLocalDate(calculateFinishTime(record.state, timer)))
+  const finishDates = listEndedJobs(record.state, now)
+    .map((job) => getLocalDate(job.finishesAt))
     .filter((date) => date > firstDate);
   return [...new Set([firstDate, ...finishDates])]
     .sort()

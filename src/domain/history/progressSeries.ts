@@ -1,7 +1,16 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { sumBy } from '../../utils/collections';
 import type { Base } from '../catalog/types';
 import type { VillageRecord } from '../village/villageRecord';
 import { getDayStart, getLocalDate, measureDays, type DailyProgress } from './dailyProgress';
+import type { FinishedUpgrade } from './upgradeEntry';
+
+export interface RecentGain {
+  dayCount: number;
+  upgradeCount: number;
+  /** Percentage points in the Home Village, at its current hall. */
+  percent: number;
+}
 
 export interface ProgressGain {
   /** In percentage points. */
@@ -62,4 +71,12 @@ export function calculateGain(series: DailyProgress[], base: Base): ProgressGain
   const last = series.at(-1);
   const since = last && series.slice(0, -1).find((day) => areComparable(day, last, base));
   return since ? { percent: getDayPercent(last, base) - getDayPercent(since, base), since } : null;
+}
+
+export function summarizeGain(series: DailyProgress[], upgrades: FinishedUpgrade[]): RecentGain {
+  return {
+    dayCount: Math.max(1, series.length - 1),
+    upgradeCount: sumBy(upgrades, (upgrade) => upgrade.count),
+    percent: calculateGain(series, 'home')?.percent ?? 0,
+  };
 }

@@ -15,7 +15,7 @@ import { listLevelChanges } from '../village/levelChanges';
 import { countMergedCopies } from '../village/merges';
 import { getStructures } from '../village/structures';
 import type { Timer, VillageState } from '../village/villageState';
-import { calculateFinishTime } from '../workers/finishTime';
+import { listJobs, type Job } from '../workers/jobs';
 import type { UpgradeStep } from './upgradeEntry';
 
 const gearUpItems = catalog.items.filter((item) => item.gearUp);
@@ -79,15 +79,11 @@ export function countCompletedCopies(
   }
 }
 
-/** Lists the timers that run `step`, soonest first. */
-export function listStepTimers(state: VillageState, step: UpgradeStep): Timer[] {
-  return state.timers
-    .filter(
-      (timer) => timer.gameId === step.gameId && findTimerStep(timer)?.stepKey === step.stepKey,
-    )
-    .sort(
-      (first, second) => calculateFinishTime(state, first) - calculateFinishTime(state, second),
-    );
+/** Lists the jobs that run `step`, soonest first. */
+export function listStepJobs(state: VillageState, { gameId, stepKey }: UpgradeStep): Job[] {
+  return listJobs(state).filter(
+    ({ timer }) => timer.gameId === gameId && findTimerStep(timer)?.stepKey === stepKey,
+  );
 }
 
 /** Returns undefined for a level that is newer than the catalog. */

@@ -1,22 +1,43 @@
 import type { ReactElement } from 'react';
+import { MissionsScreen } from '../../views/Progress/MissionsScreen';
+import { NewMissionScreen } from '../../views/Progress/NewMissionScreen';
 import { ProgressScreen } from '../../views/Progress/ProgressScreen';
 import { RemindersScreen } from '../../views/Progress/RemindersScreen';
+import { ShareCardScreen } from '../../views/Progress/ShareCardScreen';
+import {
+  SnapshotComparisonScreen,
+  type ComparisonParams,
+} from '../../views/Progress/SnapshotComparisonScreen';
+import { SnapshotsScreen } from '../../views/Progress/SnapshotsScreen';
 import { TabStack } from '../navigators';
 import { withVillage, type VillageParams } from '../withVillage';
 
 export type ProgressParamList = {
   Progress: undefined;
+  ShareCard: VillageParams;
   Snapshots: VillageParams;
+  SnapshotComparison: ComparisonParams;
   Missions: VillageParams;
+  NewMission: VillageParams;
   Reminders: VillageParams;
 };
 
+const ShareCardRoute = withVillage(ShareCardScreen);
+const SnapshotsRoute = withVillage(SnapshotsScreen);
+const SnapshotComparisonRoute = withVillage(SnapshotComparisonScreen);
+const MissionsRoute = withVillage(MissionsScreen);
+const NewMissionRoute = withVillage(NewMissionScreen);
 const RemindersRoute = withVillage(RemindersScreen);
 
 export function renderProgressRoutes(): ReactElement {
   return (
     <TabStack.Group>
       <TabStack.Screen name="Progress" component={ProgressScreen} />
+      <TabStack.Screen name="ShareCard" component={ShareCardRoute} />
+      <TabStack.Screen name="Snapshots" component={SnapshotsRoute} />
+      <TabStack.Screen name="SnapshotComparison" component={SnapshotComparisonRoute} />
+      <TabStack.Screen name="Missions" component={MissionsRoute} />
+      <TabStack.Screen name="NewMission" component={NewMissionRoute} />
       <TabStack.Screen name="Reminders" component={RemindersRoute} />
     </TabStack.Group>
   );

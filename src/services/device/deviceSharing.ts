@@ -4,6 +4,9 @@ import type { Sharing } from '../sharing';
 
 export const deviceSharing: Sharing = {
   async shareView(view) {
-    await shareAsync(await captureRef(view, { format: 'png' }), { mimeType: 'image/png' });
+    const path = await captureRef(view, { format: 'png' });
+    // The capture is a plain path on iOS and a file URI on Android.
+    const uri = path.startsWith('file://') ? path : `file://${path}`;
+    await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 };

@@ -2,7 +2,11 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { subDays } from 'date-fns/subDays';
 import { getDayStart, getLocalDate, type DailyProgress } from '../../domain/history/dailyProgress';
 import { getKnownTime } from '../../domain/history/observation';
-import { buildProgressSeries } from '../../domain/history/progressSeries';
+import {
+  buildProgressSeries,
+  summarizeGain,
+  type RecentGain,
+} from '../../domain/history/progressSeries';
 import type { FinishedUpgrade } from '../../domain/history/upgradeEntry';
 import type { VillageRecord } from '../../domain/village/villageRecord';
 import { selectDailyProgress } from '../../storage/dailyProgressRepository';
@@ -36,4 +40,21 @@ export function loadFinishedUpgrades(
     database.runTransaction((connection) =>
       selectFinishedUpgrades(connection, record.village.id, getDayStart(firstDate), lastAt),
     );
+}
+
+/** Loads the gain of the last `dayCount` days, or of the whole history when that is shorter. */
+export function loadRecentGain(
+  record: VillageRecord,
+  now: number,
+  dayCount: number,
+): AppThunk<Promise<RecentGain>> {
+  return async (dispatch) => {
+    const series = await dispatch(loadProgressSeries(record, now, dayCount));
+    const today = getLocalDate(now);
+    // The first point is the end of its day, so the period starts on the second.
+    const upgrades = await dispatch(
+      loadFinishedUpgrades(record, now, series[1]?.date ?? today, today),
+    );
+    return summarizeGain(series, upgrades);
+  };
 }
