@@ -59,15 +59,29 @@ function createEntry(
   return { ...blank, ...dates, status: 'counted', startedAt, cost, currency };
 }
 
+/** Dates a completed copy: when its timer was due, or when it was seen complete if that is earlier. */
+function getCompletionTime(
+  { startedAt, finishesAt }: UpgradeEntry,
+  { type, observedAt }: Observation,
+): number | null {
+  if (finishesAt === null || finishesAt <= observedAt) {
+    return finishesAt;
+  }
+  // An undo can return a running copy to a level that it had before the baseline.
+  return type === 'undo' && startedAt === null ? null : observedAt;
+}
+
 function continueEntry(
   { entry, isStarted }: PreviousCopy,
   job: CurrentCopy,
   observation: Observation,
 ): UpgradeEntry {
   const known = observation.type === 'baseline' && !isStarted ? { ...entry, ...UNDATED } : entry;
-  const completedAt =
-    known.finishesAt === null ? null : Math.min(known.finishesAt, observation.observedAt);
-  return { ...known, status: 'counted', finishesAt: job?.finishesAt ?? completedAt };
+  return {
+    ...known,
+    status: 'counted',
+    finishesAt: job?.finishesAt ?? getCompletionTime(known, observation),
+  };
 }
 
 /** Returns the status of an entry whose copy no longer has or runs the step. */
