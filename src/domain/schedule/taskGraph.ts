@@ -46,7 +46,8 @@ interface ChainTasks {
 
 function addDependency(task: Task, predecessor: Task | undefined, releasedAt: number): void {
   task.releasedAt = Math.max(task.releasedAt, releasedAt);
-  if (predecessor) {
+  // A pet's unlock and its level can both require the same Pet House level.
+  if (predecessor && !task.predecessors.includes(predecessor)) {
     task.predecessors.push(predecessor);
     predecessor.successors.push(task);
   }
