@@ -5,6 +5,7 @@ import { startListener, waitForShutdownSignal } from '../src/http/listen.js';
 import { createLogger } from '../src/logger.js';
 import { createDevApp } from './devApp.js';
 import { DEV_ENV } from './devEnv.js';
+import { createGameApiStandIn, STAND_IN_TOKEN } from './game-api/standIn.js';
 import { dropDatabase, getLocalDatabaseUrl, prepareDatabase } from './localDatabase.js';
 import { startSmtpInbox } from './smtpInbox.js';
 
@@ -38,11 +39,18 @@ async function runDevServer(): Promise<void> {
   const inbox = await startSmtpInbox(({ to, code }) =>
     console.log(`Sign-in code for ${to}: ${code}`),
   );
+  const standIn = await startListener(createGameApiStandIn(Date), { port: 0, host: '127.0.0.1' });
+  const standInEnv = {
+    GAME_API_URL: `http://127.0.0.1:${standIn.port}`,
+    GAME_API_TOKEN: STAND_IN_TOKEN,
+  };
+  const usesRealGameApi = Boolean(process.env.GAME_API_TOKEN) && !isE2e;
   const env = parseEnv({
     LOG_LEVEL: 'warn',
     LISTEN_HOST: isE2e ? '127.0.0.1' : undefined,
     ...process.env,
     ...DEV_ENV,
+    ...(usesRealGameApi ? {} : standInEnv),
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.url,
   });
@@ -56,7 +64,7 @@ async function runDevServer(): Promise<void> {
 
   await waitForShutdownSignal();
   await listener.close();
-  await Promise.all([dependencies.close(), inbox.close()]);
+  await Promise.all([dependencies.close(), inbox.close(), standIn.close()]);
 }
 
 try {

@@ -7,8 +7,10 @@ import { logRequests } from './middleware/logRequests.js';
 import { createAccountRouter } from './routes/account/routes.js';
 import { createAuthRouter } from './routes/auth/routes.js';
 import { createBackupRouter } from './routes/backups/routes.js';
+import { createClanRouter } from './routes/clans/routes.js';
 import { createHealthRouter } from './routes/health/routes.js';
 import { createPlanRouter } from './routes/plan/routes.js';
+import { createProfileRouter } from './routes/profiles/routes.js';
 
 export function createApp(dependencies: Dependencies): OpenAPIHono {
   const app = createRouter();
@@ -30,6 +32,8 @@ export function createApp(dependencies: Dependencies): OpenAPIHono {
   app.route('/', createAccountRouter(dependencies));
   app.route('/', createPlanRouter(dependencies));
   app.route('/', createBackupRouter(dependencies));
+  app.route('/', createProfileRouter(dependencies));
+  app.route('/', createClanRouter(dependencies));
 
   app.notFound((context) => handleError(new ApiError('routeNotFound', 'No such route'), context));
   app.onError(handleError);

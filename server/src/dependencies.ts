@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { createDatabase } from './database.js';
 import type { Env } from './env.js';
+import { createGameApi, type GameApi } from './game-api/gameApi.js';
 import type { PrismaClient } from './generated/prisma/client.js';
 import { createMailer, type Mailer } from './mail/mailer.js';
 import { createRateLimiter, type RateLimiter } from './rateLimiter.js';
@@ -15,6 +16,7 @@ export interface Dependencies {
   logger: Logger;
   prisma: PrismaClient;
   mailer: Mailer;
+  gameApi: GameApi;
   rateLimiter: RateLimiter;
   close(): Promise<void>;
 }
@@ -28,6 +30,7 @@ export function createDependencies(env: Env, logger: Logger, clock: Clock = Date
     logger,
     prisma,
     mailer: createMailer(env, logger),
+    gameApi: createGameApi(env, pool, clock),
     rateLimiter: createRateLimiter(pool, env.AUTH_SECRET),
     async close() {
       await prisma.$disconnect();

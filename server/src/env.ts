@@ -14,6 +14,7 @@ const envSchema = z.object({
     .trim()
     .regex(/^[\x21-\x7E]+$/, 'must be one line without spaces')
     .optional(),
+  GAME_API_TIMEOUT_MS: z.coerce.number().int().positive().default(4000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
