@@ -28,28 +28,28 @@ function defineClan(tag: string, name: string, overrides: Partial<SampleClan> = 
 }
 
 export const SAMPLE_CLANS = {
-  ironLanterns: defineClan('#2GQ8RYLC', 'Iron Lanterns', {
+  ironLanterns: defineClan('#2GQ8R2YP', 'Iron Lanterns', {
     level: 24,
     memberCount: 26,
     villageNames: ['Northwatch', 'Mossgate'],
   }),
-  emberGuard: defineClan('#8VCP92JU', 'Ember Guard', { level: 27, villageNames: ['Emberhold'] }),
-  fordWardens: defineClan('#9LUY20PR', 'Ford Wardens', {
+  emberGuard: defineClan('#8VCP92YU', 'Ember Guard', { level: 27, villageNames: ['Emberhold'] }),
+  fordWardens: defineClan('#9LUY229L', 'Ford Wardens', {
     level: 9,
     memberCount: 14,
     topTownHall: 13,
     villageNames: ['Little Ford'],
   }),
-  oldOaks: defineClan('#PJ89CQ2V', 'Old Oaks', { level: 12, memberCount: 8, topTownHall: 16 }),
-  quietHarbor: defineClan('#QRC8V0YG', 'Quiet Harbor'),
-  sundayRaiders: defineClan('#YU2G9LJ8', 'Sunday Raiders', { level: 5, topTownHall: 12 }),
+  oldOaks: defineClan('#PJ89C29C', 'Old Oaks', { level: 12, memberCount: 8, topTownHall: 16 }),
+  quietHarbor: defineClan('#QRC8V29R', 'Quiet Harbor'),
+  sundayRaiders: defineClan('#YU2G92LG', 'Sunday Raiders', { level: 5, topTownHall: 12 }),
   sleepyHollow: defineClan('#V8P0CRU2', 'Sleepy Hollow', { level: 3, topTownHall: 11 }),
-  redTundra: defineClan('#RL0Y8UGP', 'Red Tundra'),
-  stormCrows: defineClan('#CG92VYRQ', 'Storm Crows'),
-  saltMarsh: defineClan('#JP2U8CL9', 'Salt Marsh'),
-  nightOrchard: defineClan('#LV8QJ0RY', 'Night Orchard'),
-  copperWolves: defineClan('#GY9RP2UC', 'Copper Wolves'),
-  westwardWyvern: defineClan('#UQ0LG8VJ', 'Westward Wyvern'),
+  redTundra: defineClan('#RL0Y82UQ', 'Red Tundra'),
+  stormCrows: defineClan('#CG92V28L', 'Storm Crows'),
+  saltMarsh: defineClan('#JP2U829Q', 'Salt Marsh'),
+  nightOrchard: defineClan('#LV8QJ2G9', 'Night Orchard'),
+  copperWolves: defineClan('#GY9RP2RP', 'Copper Wolves'),
+  westwardWyvern: defineClan('#UQ0LG2CV', 'Westward Wyvern'),
 };
 
 /** Lists the members from the highest Town Hall to the lowest. */
