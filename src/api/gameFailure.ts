@@ -15,6 +15,7 @@ const FAILURE_BY_CODE = new Map<string, GameFailure>([
   ['tagNotFound', 'notFound'],
   ['rateLimited', 'throttled'],
   ['gameThrottled', 'throttled'],
+  ['gameUnavailable', 'unavailable'],
   ['gameMaintenance', 'maintenance'],
   ['gameKeyMissing', 'notConfigured'],
   ['gameKeyRefused', 'notConfigured'],
@@ -36,10 +37,9 @@ export const GAME_FAILURE_TEXTS: Record<GameFailure, { title: string; advice: st
   notSaved: { title: 'The update was not saved', advice: 'Check your free storage.' },
 };
 
+/** To the player, a fault of our own server is the same as not reaching it. */
 export function getGameFailure(failure: ApiFailure): GameFailure {
-  return failure.kind === 'rejected'
-    ? (FAILURE_BY_CODE.get(failure.code) ?? 'unavailable')
-    : 'offline';
+  return failure.kind === 'rejected' ? (FAILURE_BY_CODE.get(failure.code) ?? 'offline') : 'offline';
 }
 
 export function describeGameFailure(failure: GameFailure): string {

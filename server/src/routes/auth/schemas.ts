@@ -14,7 +14,9 @@ const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, { abort: true })
-  .check(z.email())
+  // The default pattern refuses real addresses, such as those with a Punycode top-level domain.
+  .check(z.email({ pattern: z.regexes.html5Email }))
+  .refine((email) => /@.+\./.test(email), 'The domain must contain a dot')
   .describe('Case and surrounding whitespace are ignored.');
 
 const codeSchema = z
