@@ -5,7 +5,6 @@ import { withVillage, type VillageParams } from '../withVillage';
 
 export type PlanningParamList = {
   Costs: CostsParams;
-  Reminders: VillageParams;
 };
 
 const CostsRoute = withVillage(CostsScreen);

@@ -1,20 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Entitlement } from '../../services/billing';
+import { combineSlices } from '@reduxjs/toolkit';
+import { backupsSlice } from '../backups/backupsSlice';
+import { billingSlice } from './billingSlice';
+import { sessionSlice } from './sessionSlice';
 
-interface AccountState {
-  entitlement: Entitlement | null;
-}
-
-const initialState: AccountState = { entitlement: null };
-
-export const accountSlice = createSlice({
-  name: 'account',
-  initialState,
-  reducers: {
-    entitlementChanged(state, action: PayloadAction<Entitlement | null>) {
-      state.entitlement = action.payload;
-    },
-  },
-});
-
-export const { entitlementChanged } = accountSlice.actions;
+export const accountSlice = {
+  reducerPath: 'account',
+  reducer: combineSlices(backupsSlice, billingSlice, sessionSlice),
+} as const;
