@@ -11,14 +11,17 @@ const MAX_DURATION_SECONDS = 365 * 86_400;
 
 const secondsSchema = z.int().min(0).max(MAX_DURATION_SECONDS).optional();
 
+/** Far above any level in the game, and low enough that a timer's result can be stored. */
+const rowLevelSchema = levelSchema.max(500);
+
 const itemRowSchema = z.object({
   data: gameIdSchema,
-  lvl: levelSchema,
+  lvl: rowLevelSchema,
   cnt: copyCountSchema.optional(),
   timer: secondsSchema,
   extra: z.boolean().optional(),
-  supercharge: levelSchema.optional(),
-  weapon: levelSchema.optional(),
+  supercharge: rowLevelSchema.optional(),
+  weapon: rowLevelSchema.optional(),
   gear_up: z.int().min(0).max(1).optional(),
   helper_timer: secondsSchema,
   helper_recurrent: z.boolean().optional(),
@@ -28,7 +31,7 @@ export type ExportRow = z.infer<typeof itemRowSchema>;
 
 /** A row of a section that this version does not know. Only its timer is of interest. */
 export const unknownSectionRowSchema = itemRowSchema.extend({
-  lvl: levelSchema.default(0),
+  lvl: rowLevelSchema.default(0),
   timer: secondsSchema.unwrap(),
 });
 
@@ -37,7 +40,7 @@ const sectionSchema = z.array(itemRowSchema).default([]);
 // The Crafting Station is the only row without `lvl`; its modules are nested under `types`.
 const buildingRowSchema = itemRowSchema
   .extend({
-    lvl: levelSchema.optional(),
+    lvl: rowLevelSchema.optional(),
     types: z.array(z.object({ modules: sectionSchema })).optional(),
   })
   .refine((row) => row.lvl !== undefined || row.types || row.data === GAME_IDS.craftingStation, {

@@ -47,7 +47,8 @@ export function extractJson(input: string): JsonResult {
     return createFailure('notAnExport');
   }
   const endIndex = findObjectEnd(text, startIndex);
-  if (endIndex === -1) {
+  // Text that lost its beginning starts with one of the export's rows.
+  if (endIndex === -1 || text.startsWith('{"data":', startIndex)) {
     return createFailure('truncated');
   }
   if (text.includes('"buildings":', endIndex) && text.includes('"tag":', endIndex)) {

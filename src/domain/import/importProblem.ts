@@ -7,8 +7,7 @@ const MESSAGES = {
     'That is over 1 MB, far more than a village export. Check that you picked the right one.',
   notAnExport:
     'That is not a village export. In the game, open Settings, More Settings, and copy the Data Export.',
-  truncated:
-    'The export was cut off before its end. Copy it again, or save it as a file and choose that file.',
+  truncated: 'The export was cut off. Copy it again, or save it as a file and choose that file.',
   multipleExports: 'That text holds more than one export. Import them one at a time.',
   invalidJson:
     'The export was changed on its way here and can’t be read. Copy it again in the game.',

@@ -28,7 +28,7 @@ function findHallLock(state: VillageState, { item }: Upgrade): string | null {
     return null;
   }
   const others = otherUnbuilt.length > 0 ? ` and ${otherUnbuilt.length} more` : '';
-  return `Build every ${firstUnbuilt.name}${others} first`;
+  return `Build the new ${firstUnbuilt.name}${others} first`;
 }
 
 /** Returns why the game would refuse `upgrade` on the idle `copy`, or null when it can start. */

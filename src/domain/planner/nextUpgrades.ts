@@ -11,6 +11,7 @@ import { getWorkerBase, getWorkerKey, listFreeWorkers } from '../workers/workers
 import type { PlanningContext } from './planningContext';
 import { CATEGORY_BY_WORKER_TYPE } from './priority';
 import { getUpgradeKey } from './upgrade';
+import { describeTarget, getUpgradeTarget } from './upgradeLabels';
 import { getUpgradeQueues, type QueueRow } from './upgradeQueues';
 
 export interface NextUpgrade {
@@ -71,7 +72,7 @@ function explainCandidate(
   }
   const { name, group } = firstRow.upgrade.item;
   if (isFirstRowAssigned) {
-    return `${name} goes to another builder`;
+    return `Another builder takes ${describeTarget(getUpgradeTarget(firstRow.upgrade))}`;
   }
   return group === 'hall' ? `The schedule leaves the ${name} to you` : `${name} is scheduled later`;
 }

@@ -12,7 +12,7 @@ export const PLAYSTYLE_LABELS: Record<Playstyle, string> = {
 export const PLAYSTYLE_SUMMARIES: Record<Playstyle, string> = {
   farming: 'Collectors, storages and cheap armies first',
   war: 'Heroes and army first, then key defenses',
-  trophy: 'Defenses and traps first, to hold your league',
+  trophy: 'Defenses and traps first, then the army',
   balanced: 'Unlocks first, then heroes and key defenses',
 };
 

@@ -34,36 +34,39 @@ export function createAvailabilityLookup(
   const dailyIntervals = listDailyIntervals(availability);
   const today = new Date(now);
   const [year, month, day] = [today.getFullYear(), today.getMonth(), today.getDate()];
-  const intervalsByDayOffset = new Map<number, Interval[]>();
+  // Day 0 is yesterday, whose last interval can reach past midnight.
+  const firstDayAt = getInstant(0, 0);
+  const intervals: Interval[] = [];
 
-  function getInstant(dayOffset: number, minute: number): number {
-    return new Date(year, month, day + dayOffset, 0, minute).getTime();
+  function getInstant(dayIndex: number, minute: number): number {
+    return new Date(year, month, day - 1 + dayIndex, 0, minute).getTime();
   }
 
-  function getIntervals(dayOffset: number): Interval[] {
-    let intervals = intervalsByDayOffset.get(dayOffset);
-    if (!intervals) {
-      intervals = dailyIntervals.map(({ start, end }) => ({
-        start: getInstant(dayOffset, start),
-        end: getInstant(dayOffset, end),
-      }));
-      intervalsByDayOffset.set(dayOffset, intervals);
+  function appendDay(): void {
+    const dayIndex = intervals.length / dailyIntervals.length;
+    for (const { start, end } of dailyIntervals) {
+      const startsAt = getInstant(dayIndex, start);
+      intervals.push({
+        start: startsAt,
+        end: end === start ? startsAt : getInstant(dayIndex, end),
+      });
     }
-    return intervals;
   }
 
-  const midnightAt = getInstant(0, 0);
   return (instant) => {
-    // The search starts a day early because that day's last interval can reach past midnight.
-    for (
-      let dayOffset = Math.floor((instant - midnightAt) / millisecondsInDay) - 1;
-      ;
-      dayOffset++
-    ) {
-      for (const interval of getIntervals(dayOffset)) {
-        if (instant <= interval.end) {
-          return Math.max(instant, interval.start);
-        }
+    const previousDayIndex = Math.max(
+      0,
+      Math.floor((instant - firstDayAt) / millisecondsInDay) - 1,
+    );
+    let index = previousDayIndex * dailyIntervals.length;
+    for (;;) {
+      const interval = intervals[index];
+      if (!interval) {
+        appendDay();
+      } else if (instant > interval.end) {
+        index += 1;
+      } else {
+        return instant > interval.start ? instant : interval.start;
       }
     }
   };

@@ -54,7 +54,5 @@ export interface Schedule {
 export function listPlannedUpgrades(schedule: Schedule): PlannedUpgrade[] {
   return schedule.lanes
     .flatMap((lane) => lane.planned)
-    .sort(
-      (first, second) => first.startsAt - second.startsAt || first.finishesAt - second.finishesAt,
-    );
+    .sort((first, second) => first.startsAt - second.startsAt);
 }

@@ -38,10 +38,16 @@ function findLongestPath({ firstTask, readyTasks }: Decision): Task {
 function findShortestWait(decision: Decision, getAvailableAt: AvailabilityLookup): Task {
   let best = decision.firstTask;
   let bestWaitMs = Infinity;
+  let previousSeconds = -1;
   for (const task of decision.readyTasks) {
     if (task.weight < best.weight || bestWaitMs === 0) {
       break;
     }
+    // Neighbors in the queue are often copies with the same duration.
+    if (task.price.seconds === previousSeconds) {
+      continue;
+    }
+    previousSeconds = task.price.seconds;
     const finishesAt = decision.startsAt + task.price.seconds * millisecondsInSecond;
     const waitMs = getAvailableAt(finishesAt) - finishesAt;
     if (waitMs < bestWaitMs) {

@@ -1,4 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
+import { groupBy } from '../../utils/collections';
 import { getEffectivePrice } from '../costs/effectivePrice';
 import type { PlanningContext } from '../planner/planningContext';
 import type { AvailabilityLookup } from './availability';
@@ -20,25 +21,16 @@ interface OpenLane extends Lane {
   fixed: PlannedUpgrade[];
 }
 
-function calculateRemainingMs(
-  lane: OpenLane,
-  lanes: OpenLane[],
-  pool: TaskPool,
-  instant: number,
-): number {
-  const { workerType } = lane.worker;
-  let workMs = pool.unstartedWorkMs[workerType];
-  let laneCount = 0;
-  for (const { worker, freeAt } of lanes) {
-    if (worker.workerType === workerType) {
-      workMs += Math.max(0, freeAt - instant);
-      laneCount += 1;
-    }
+/** Returns the average time that `lanes` need for their current jobs and `unstartedWorkMs`. */
+function calculateRemainingMs(lanes: OpenLane[], unstartedWorkMs: number, instant: number): number {
+  let workMs = unstartedWorkMs;
+  for (const { freeAt } of lanes) {
+    workMs += freeAt > instant ? freeAt - instant : 0;
   }
-  return workMs / laneCount;
+  return workMs / lanes.length;
 }
 
-/** List scheduling: whenever the player is around, each free worker starts the task that `policy` selects. */
+/** List scheduling: whenever the player is around, each free worker starts what `policy` selects. */
 export function simulateLanes(simulation: Simulation, policy: SelectionPolicy): Lane[] {
   const { context, getAvailableAt } = simulation;
   const pool = new TaskPool(simulation.tasks);
@@ -48,39 +40,50 @@ export function simulateLanes(simulation: Simulation, policy: SelectionPolicy): 
     fixed: [...planned],
     freeAt: worker.job?.finishesAt ?? context.now,
   }));
-  const lanes = allLanes.filter((lane) => !lane.worker.isGoblin);
+  const lanesByType = groupBy(
+    allLanes.filter((lane) => !lane.worker.isGoblin),
+    (lane) => lane.worker.workerType,
+  );
+  // Builders choose before researchers, because an instant construction can unlock research. Within a
+  // type, the workers that are free now choose first, so that their lanes agree with the board.
+  const lanes = [...lanesByType.values()].flatMap((group) =>
+    group.sort((first, second) => first.freeAt - second.freeAt),
+  );
 
-  function fillLane(lane: OpenLane, startsAt: number): void {
-    const readyTasks = pool.readyTasks[lane.worker.workerType];
-    // An instant upgrade leaves its worker free, so one lane can start several tasks at once.
-    while (lane.freeAt <= startsAt && readyTasks[0]) {
-      const remainingMs = calculateRemainingMs(lane, lanes, pool, startsAt);
-      const { task, reason } = policy({
-        firstTask: readyTasks[0],
-        readyTasks,
-        startsAt,
-        remainingMs,
-      });
-      const price = getEffectivePrice(task.upgrade, context.settings, startsAt);
-      const finishesAt = startsAt + price.seconds * millisecondsInSecond;
-      const nextFixed = lane.fixed[0];
-      if (nextFixed && nextFixed.startsAt < finishesAt) {
-        lane.fixed.shift();
-        lane.planned.push(nextFixed);
-        lane.freeAt = nextFixed.finishesAt;
-      } else {
-        lane.planned.push({
-          upgrade: task.upgrade,
-          chain: task.chain,
-          price,
-          startsAt,
-          finishesAt,
-          reason,
-        });
-        lane.freeAt = finishesAt;
-        pool.startTask(task, finishesAt);
-        pool.releaseTasks(startsAt);
-      }
+  function startNextTask(lane: OpenLane, firstTask: Task, startsAt: number): void {
+    const { workerType } = lane.worker;
+    const remainingMs = calculateRemainingMs(
+      lanesByType.get(workerType) ?? [],
+      pool.unstartedWorkMs[workerType],
+      startsAt,
+    );
+    const { task, reason } = policy({
+      firstTask,
+      readyTasks: pool.readyTasks[workerType],
+      startsAt,
+      remainingMs,
+    });
+    const price = getEffectivePrice(task.upgrade, context.settings, startsAt);
+    const finishesAt = startsAt + price.seconds * millisecondsInSecond;
+    const nextFixed = lane.fixed[0];
+    if (nextFixed && nextFixed.startsAt < finishesAt) {
+      lane.fixed.shift();
+      lane.planned.push(nextFixed);
+      lane.freeAt = nextFixed.finishesAt;
+      return;
+    }
+    lane.planned.push({
+      upgrade: task.upgrade,
+      chain: task.chain,
+      price,
+      startsAt,
+      finishesAt,
+      reason,
+    });
+    lane.freeAt = finishesAt;
+    pool.startTask(task, finishesAt);
+    if (finishesAt === startsAt) {
+      pool.releaseTasks(startsAt);
     }
   }
 
@@ -90,8 +93,13 @@ export function simulateLanes(simulation: Simulation, policy: SelectionPolicy): 
     pool.releaseTasks(instant);
     nextEventAt = Infinity;
     for (const lane of lanes) {
-      if (lane.freeAt <= instant) {
-        fillLane(lane, instant);
+      // An instant upgrade leaves its worker free, so one lane can start several tasks at once.
+      while (lane.freeAt <= instant) {
+        const firstTask = pool.readyTasks[lane.worker.workerType][0];
+        if (!firstTask) {
+          break;
+        }
+        startNextTask(lane, firstTask, instant);
       }
       if (lane.freeAt > instant && lane.freeAt < nextEventAt) {
         nextEventAt = lane.freeAt;

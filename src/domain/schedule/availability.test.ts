@@ -1,0 +1,41 @@
+import { NOW } from '../../../test/villages';
+import { createAvailabilityLookup } from './availability';
+
+const WAKING_HOURS = { type: 'wakingHours', startMinute: 7 * 60, endMinute: 23 * 60 };
+const NIGHT_HOURS = { type: 'wakingHours', startMinute: 18 * 60, endMinute: 2 * 60 };
+const CHECK_INS = { type: 'checkIns', minutes: [21 * 60, 8 * 60] };
+
+describe('createAvailabilityLookup', () => {
+  it.each([
+    [
+      'keeps an instant within waking hours',
+      WAKING_HOURS,
+      '2027-01-09T22:59+01:00',
+      '2027-01-09T22:59+01:00',
+    ],
+    ['waits for the morning', WAKING_HOURS, '2027-01-09T23:01+01:00', '2027-01-10T07:00+01:00'],
+    [
+      'follows waking hours past midnight',
+      NIGHT_HOURS,
+      '2027-01-10T01:30+01:00',
+      '2027-01-10T01:30+01:00',
+    ],
+    ['waits for the next check-in', CHECK_INS, '2027-01-09T08:01+01:00', '2027-01-09T21:00+01:00'],
+    [
+      'keeps local time when daylight saving starts',
+      CHECK_INS,
+      '2027-03-27T22:00+01:00',
+      '2027-03-28T08:00+02:00',
+    ],
+    [
+      'keeps local time when daylight saving ends',
+      CHECK_INS,
+      '2027-10-30T22:00+02:00',
+      '2027-10-31T08:00+01:00',
+    ],
+  ])('%s', (_name, availability, instant, expectedInstant) => {
+    expect(createAvailabilityLookup(availability, NOW)(Date.parse(instant))).toBe(
+      Date.parse(expectedInstant),
+    );
+  });
+});
