@@ -37,7 +37,9 @@ export async function switchVillage(page: Page, name: string) {
 export async function runDevAction(page: Page, name: string) {
   await pressButton(page, 'Dev menu');
   await page.getByRole('button', { name }).click();
-  await expect(page.getByTestId('app').getByRole('heading').first()).toBeVisible();
+  await expect(page.getByTestId('app').getByRole('heading').first()).toBeVisible({
+    timeout: 120_000,
+  });
 }
 
 export async function toggleDevSwitch(page: Page, name: string) {

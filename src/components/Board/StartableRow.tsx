@@ -15,7 +15,7 @@ interface StartableRowProps {
   villageId: string;
   row: QueueRow;
   worker: WorkerReference;
-  caption: string;
+  caption?: string;
   onOpenItem: (item: GameItem) => void;
 }
 
@@ -32,7 +32,7 @@ export function StartableRow({
       <Touchable onPress={() => onOpenItem(row.upgrade.item)} style={styles.item}>
         <ItemTile gameId={row.copy.gameId} level={row.copy.level} />
         <View style={styles.details}>
-          <AppText variant="caption">{caption}</AppText>
+          {caption && <AppText variant="caption">{caption}</AppText>}
           <UpgradeTitle target={getUpgradeTarget(row.upgrade)} />
           <UpgradePrice row={row} />
         </View>

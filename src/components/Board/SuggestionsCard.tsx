@@ -9,7 +9,10 @@ import { layout } from '../../theme/layout';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { Icon } from '../Common/Icon';
+import { SectionHeader } from '../Common/SectionHeader';
 import { StartableRow } from './StartableRow';
+
+const MAX_SUPERCHARGE_COUNT = 3;
 
 interface SuggestionsCardProps {
   villageId: string;
@@ -27,6 +30,10 @@ export function SuggestionsCard({
   if (!suggestions || !worker) {
     return null;
   }
+  const groups = [
+    { title: 'Supercharges', rows: suggestions.superchargeRows.slice(0, MAX_SUPERCHARGE_COUNT) },
+    { title: 'Temporary defenses', rows: suggestions.moduleRows },
+  ];
   return (
     <Card gradient={[applyOpacity(colors.warning, 0.16), colors.surface]} style={styles.card}>
       <View>
@@ -41,20 +48,28 @@ export function SuggestionsCard({
           {suggestions.emptyReason ?? 'These temporary ones keep a builder busy.'}
         </AppText>
       </View>
-      {[...suggestions.superchargeRows, ...suggestions.moduleRows].map((row) => (
-        <StartableRow
-          key={row.key}
-          villageId={villageId}
-          row={row}
-          worker={worker}
-          caption={row.upgrade.kind === 'supercharge' ? 'Supercharge' : 'Temporary defense'}
-          onOpenItem={onOpenItem}
-        />
-      ))}
+      {groups.map(
+        ({ title, rows }) =>
+          rows.length > 0 && (
+            <View key={title} style={styles.group}>
+              <SectionHeader title={title} />
+              {rows.map((row) => (
+                <StartableRow
+                  key={row.key}
+                  villageId={villageId}
+                  row={row}
+                  worker={worker}
+                  onOpenItem={onOpenItem}
+                />
+              ))}
+            </View>
+          ),
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: 12 },
+  card: { padding: 12 },
+  group: { gap: 12 },
 });

@@ -5,6 +5,9 @@ import { layout, radii } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** With more segments than this, each is as wide as its label needs. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export interface ChoiceProps<Value> {
   values: readonly Value[];
   selected: Value | null;
@@ -30,7 +33,12 @@ export function SegmentedControl<Value extends string | number>({
           disabled={isDisabled}
           hitSlop={{ top: 3, bottom: 3 }}
           onPress={() => onSelect(value)}
-          style={[layout.centered, styles.segment, value === selected && styles.selected]}
+          style={[
+            layout.centered,
+            styles.segment,
+            values.length > MAX_EQUAL_SEGMENT_COUNT ? styles.fitted : layout.fill,
+            value === selected && styles.selected,
+          ]}
         >
           <AppText
             variant="label"
@@ -53,7 +61,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  segment: { flex: 1, minHeight: 38, paddingHorizontal: 2, borderRadius: radii.control - 2 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  segment: { minHeight: 38, paddingHorizontal: 2, borderRadius: radii.control - 2 },
   selected: { backgroundColor: colors.accent },
   label: { fontSize: 14 },
 });

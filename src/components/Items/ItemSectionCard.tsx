@@ -16,6 +16,16 @@ import { Touchable } from '../Common/Touchable';
 
 const MIN_CELL_WIDTH = 70;
 
+const SHORT_NAMES: Record<string, string> = {
+  'Barbarian King': 'King',
+  'Archer Queen': 'Queen',
+  'Grand Warden': 'Warden',
+  'Royal Champion': 'Champion',
+  'Minion Prince': 'Prince',
+  'Dragon Duke': 'Duke',
+  'Reinforcement Camp': 'Reinf. Camp',
+};
+
 interface ItemSectionCardProps {
   section: ItemSection;
   base: Base;
@@ -91,7 +101,7 @@ export const ItemSectionCard = memo(function ItemSectionCard({
               maxFontSizeMultiplier={1.1}
               style={styles.name}
             >
-              {summary.item.name}
+              {SHORT_NAMES[summary.item.name] ?? summary.item.name}
             </AppText>
           </Touchable>
         ))}
@@ -102,7 +112,7 @@ export const ItemSectionCard = memo(function ItemSectionCard({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginTop: 4, marginHorizontal: -10 },
-  cell: { alignItems: 'center', gap: 7 },
+  cell: { alignItems: 'center', gap: 7, paddingHorizontal: 2 },
   name: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   unowned: { opacity: DISABLED_OPACITY },
   upgradingBadge: {

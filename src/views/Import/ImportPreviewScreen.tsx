@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AppButton } from '../../components/Common/AppButton';
 import { AppDialog } from '../../components/Common/AppDialog';
 import { Banner } from '../../components/Common/Banner';
@@ -21,6 +21,7 @@ import { useOpenBoard } from '../../navigation/useOpenBoard';
 import { useServices } from '../../services/ServicesContext';
 import { selectCanAddVillage } from '../../store/account/villageAccess';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { noticeDismissed } from '../../store/noticeSlice';
 import { applyImport } from '../../store/villages/importThunks';
 import { selectVillageRecordByTag } from '../../store/villages/villageSelectors';
 
@@ -43,6 +44,9 @@ function ImportReview({ villageExport }: { villageExport: VillageExport }): Reac
   const [isApplied, setIsApplied] = useState(false);
   const changeCount =
     preview.levelChanges.length + preview.addedTimers.length + preview.removedTimers.length;
+
+  // An Undo that is still on screen would change the village behind this diff.
+  useEffect(() => void dispatch(noticeDismissed()), [dispatch]);
 
   const [applyExport, isApplying] = useAsyncAction(async () => {
     setIsDialogOpen(false);
