@@ -4,6 +4,7 @@ import { parseTag } from '../../domain/village/tag';
 import { MAX_NAME_LENGTH } from '../../domain/village/village';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshProfile } from '../../store/profiles/refreshProfile';
 import { selectVillageRecords } from '../../store/villages/villageSelectors';
 import { addVillage } from '../../store/villages/villageThunks';
 import { AppButton } from '../Common/AppButton';
@@ -29,6 +30,8 @@ export function AddVillageSheet({ onClose }: { onClose: () => void }): ReactElem
     const isDuplicate = records.some(({ village }) => village.id === villageId);
     if (isDuplicate) {
       navigation.navigate('VillageDetail', { villageId });
+    } else {
+      void dispatch(refreshProfile(villageId, { isSilent: true }));
     }
   });
 

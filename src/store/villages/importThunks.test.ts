@@ -112,7 +112,9 @@ describe('applyImport', () => {
           const result = parseVillageExport(text);
           if (result.ok && result.villageExport.playerTag === original.village.playerTag) {
             buildImportPreview(original, result.villageExport, NOW);
-            expect(await store.dispatch(applyImport(result.villageExport))).toBe(true);
+            expect(await store.dispatch(applyImport(result.villageExport))).toBe(
+              original.village.id,
+            );
             assignNextUpgrades(createPlanningContext(getRecords()[0], NOW));
             await store.dispatch(undoLastChange());
           }

@@ -27,11 +27,14 @@ export async function saveSnapshot(
   await upsertVillageRows(connection, snapshotsTable, record.village.id, [snapshot]);
 }
 
-/** Applies an export to the village with its tag, which is added as `newName` if it is missing. */
+/**
+ * Applies an export to the village with its tag, which is added as `newName` if it is missing.
+ * Resolves to the village's id, or to null when nothing changed.
+ */
 export function applyImport(
   villageExport: VillageExport,
   newName = '',
-): AppThunk<Promise<boolean>> {
+): AppThunk<Promise<string | null>> {
   const { playerTag, exportedAt } = villageExport;
   const writeImport = commitChange(async (context) => {
     const existing = selectVillageRecordByTag(context.state, playerTag);
@@ -53,10 +56,11 @@ export function applyImport(
   return async (dispatch, getState) => {
     const isApplied = await dispatch(writeImport);
     const record = selectVillageRecordByTag(getState(), playerTag);
-    if (isApplied && record) {
-      await dispatch(updatePreferences({ selectedVillageId: record.village.id }));
+    if (!isApplied || !record) {
+      return null;
     }
-    return isApplied;
+    await dispatch(updatePreferences({ selectedVillageId: record.village.id }));
+    return record.village.id;
   };
 }
 

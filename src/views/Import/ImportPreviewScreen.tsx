@@ -50,9 +50,14 @@ function ImportReview({ villageExport }: { villageExport: VillageExport }): Reac
 
   const [applyExport, isApplying] = useAsyncAction(async () => {
     setIsDialogOpen(false);
-    if (await dispatch(applyImport(villageExport, name))) {
-      setIsApplied(true);
-      openBoard();
+    const villageId = await dispatch(applyImport(villageExport, name));
+    if (villageId === null) {
+      return;
+    }
+    setIsApplied(true);
+    openBoard();
+    if (!record) {
+      void dispatch(refreshProfile(villageId, { isSilent: true }));
     }
   });
 

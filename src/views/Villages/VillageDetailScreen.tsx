@@ -11,6 +11,8 @@ import { SectionHeader } from '../../components/Common/SectionHeader';
 import { SegmentedControl } from '../../components/Common/SegmentedControl';
 import { ItemSectionCard } from '../../components/Items/ItemSectionCard';
 import { ItemSheet } from '../../components/Items/ItemSheet';
+import { ProfileRefreshButton } from '../../components/Profile/ProfileRefreshButton';
+import { VillageClanRow } from '../../components/Profile/VillageClanRow';
 import { HallCard } from '../../components/Villages/HallCard';
 import { NoVillageData } from '../../components/Villages/NoVillageData';
 import { PlaystyleChips } from '../../components/Villages/PlaystyleChips';
@@ -42,6 +44,7 @@ export function VillageDetailScreen({
 
   const header = (
     <StackHeader title={record.village.name}>
+      <ProfileRefreshButton record={record} />
       <VillageMenu village={record.village} />
     </StackHeader>
   );
@@ -58,6 +61,7 @@ export function VillageDetailScreen({
       />
       <PlaystyleChips village={record.village} />
       {hasHall && <HallCard record={record} base={base} onOpenItem={setOpenItem} />}
+      {base === 'home' && <VillageClanRow record={record} />}
     </View>
   );
   const noBuilderBase = (
