@@ -22,6 +22,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectCanAddVillage } from '../../store/account/villageAccess';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { noticeDismissed } from '../../store/noticeSlice';
+import { refreshProfile } from '../../store/profiles/refreshProfile';
 import { applyImport } from '../../store/villages/importThunks';
 import { selectVillageRecordByTag } from '../../store/villages/villageSelectors';
 
