@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.buildkeep';
 const BACKGROUND_COLOR = '#05222F';
@@ -31,6 +32,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -45,4 +47,8 @@ const config: ExpoConfig = {
   extra: { apiUrl },
 };
 
-export default config;
+// Reminders are local notifications, so the push entitlement that expo-notifications adds is unused.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});
