@@ -8,15 +8,12 @@ import { SectionHeader } from '../../src/components/Common/SectionHeader';
 import { SwitchRow } from '../../src/components/Common/SwitchRow';
 import { formatFullDate } from '../../src/utils/formatTime';
 import { clockOffsetMs, devServices, fakeBilling, isForcedOffline } from '../devServices';
+import { BENCHMARK_SIZES } from '../samples/benchmarkVillages';
+import { loadBenchmarkVillages } from '../samples/loadBenchmarkVillages';
 import { loadSamples } from '../samples/loadSamples';
 import { createLatestExport } from '../samples/sampleExports';
 import { SAMPLE_VILLAGES } from '../samples/sampleVillages';
 import type { DevSectionProps } from './DevMenu';
-
-async function loadSamplesAsPremium(): Promise<void> {
-  await fakeBilling.grantPremium();
-  await loadSamples(devServices);
-}
 
 async function eraseDevice(): Promise<void> {
   const connection = await devServices.openConnection();
@@ -37,6 +34,10 @@ export function DataSection({ restartApp }: DevSectionProps): ReactElement {
   const isOffline = useSyncExternalStore(isForcedOffline.subscribe, isForcedOffline.getValue);
   const [isCopied, setIsCopied] = useState(false);
 
+  function loadAsPremium(loadData: () => Promise<void>): void {
+    restartApp(() => fakeBilling.grantPremium().then(loadData));
+  }
+
   function copySampleExport(): void {
     void setStringAsync(createLatestExport(SAMPLE_VILLAGES[0], devServices.getNow())).then(
       setIsCopied,
@@ -51,7 +52,7 @@ export function DataSection({ restartApp }: DevSectionProps): ReactElement {
           icon="castle"
           title="Load sample villages"
           subtitle="Five villages, with a fake Premium plan"
-          onPress={() => restartApp(loadSamplesAsPremium)}
+          onPress={() => loadAsPremium(() => loadSamples(devServices))}
         />
         <ListRow
           icon="content-copy"
@@ -77,6 +78,15 @@ export function DataSection({ restartApp }: DevSectionProps): ReactElement {
           subtitle="Erases everything on this device"
           onPress={() => restartApp(eraseDevice)}
         />
+        {BENCHMARK_SIZES.map((size) => (
+          <ListRow
+            key={size.label}
+            icon="speedometer"
+            title={`Load ${size.label}`}
+            subtitle="Benchmark data"
+            onPress={() => loadAsPremium(() => loadBenchmarkVillages(devServices, size))}
+          />
+        ))}
       </ListCard>
     </>
   );

@@ -7,7 +7,7 @@ import { applyImport } from '../../src/store/villages/importThunks';
 import { changePlaystyle } from '../../src/store/villages/priorityThunks';
 import { selectVillageRecordByTag } from '../../src/store/villages/villageSelectors';
 import { deleteVillage } from '../../src/store/villages/villageThunks';
-import { createSampleExports } from './sampleExports';
+import { createSampleExports, type SampleExport } from './sampleExports';
 import { loadSampleMissions } from './sampleMissions';
 import { loadSampleProfiles } from './sampleProfiles';
 import { SAMPLE_VILLAGES, type SampleVillage } from './sampleVillages';
@@ -21,36 +21,48 @@ export interface SampleLoader {
   getVillageId: (sample: SampleVillage) => string;
 }
 
-async function loadVillage(loader: SampleLoader, sample: SampleVillage): Promise<void> {
-  const { dispatch } = loader.store;
-  await dispatch(deleteVillage(loader.getVillageId(sample)));
-  for (const { exportedAt, text } of createSampleExports(sample, loader.now)) {
-    const result = parseVillageExport(text);
-    loader.setClock(exportedAt);
-    if (!result.ok || !(await dispatch(applyImport(result.villageExport, sample.name)))) {
-      throw new Error(`the export of sample ${sample.name} at ${exportedAt} was not imported`);
-    }
-  }
-  await dispatch(changePlaystyle(loader.getVillageId(sample), sample.playstyle));
-}
-
-/** Replays each sample's imports through the app's own thunks. The app must not be mounted. */
-export async function loadSamples(services: Services): Promise<void> {
+/** The app must not be mounted while a loader writes. */
+export async function createSampleLoader(services: Services): Promise<SampleLoader> {
   const now = services.getNow();
   let clockAt = now;
   const store = await openStore({ ...services, getNow: () => clockAt });
-  const loader: SampleLoader = {
+  return {
     store,
     now,
     setClock: (instant) => (clockAt = instant),
     getVillageId: ({ playerTag }) =>
       selectVillageRecordByTag(store.getState(), playerTag)?.village.id ?? '',
   };
+}
+
+/** Imports through the app's own thunk, at the time of the export. Resolves to the village's id. */
+export async function importSampleExport(
+  loader: SampleLoader,
+  name: string,
+  { exportedAt, text }: SampleExport,
+): Promise<string> {
+  const result = parseVillageExport(text);
+  loader.setClock(exportedAt);
+  const villageId =
+    result.ok && (await loader.store.dispatch(applyImport(result.villageExport, name)));
+  if (!villageId) {
+    throw new Error(`the export of sample ${name} at ${exportedAt} was not imported`);
+  }
+  return villageId;
+}
+
+export async function loadSamples(services: Services): Promise<void> {
+  const loader = await createSampleLoader(services);
+  const { dispatch } = loader.store;
   for (const sample of SAMPLE_VILLAGES) {
-    await loadVillage(loader, sample);
+    await dispatch(deleteVillage(loader.getVillageId(sample)));
+    for (const sampleExport of createSampleExports(sample, loader.now)) {
+      await importSampleExport(loader, sample.name, sampleExport);
+    }
+    await dispatch(changePlaystyle(loader.getVillageId(sample), sample.playstyle));
   }
   await loadSampleMissions(loader);
   await loadSampleProfiles(loader);
   const selectedVillageId = loader.getVillageId(SAMPLE_VILLAGES[0]);
-  await store.dispatch(updatePreferences({ hasOnboarded: true, selectedVillageId }));
+  await dispatch(updatePreferences({ hasOnboarded: true, selectedVillageId }));
 }
