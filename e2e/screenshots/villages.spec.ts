@@ -46,8 +46,9 @@ test('village detail', async ({ page }) => {
   await scrollContent(page, 300);
   await captureScreen(page, 'village-item-edit');
   await pressButton(page, 'Close');
-  await scrollContent(page, 1500);
-  await scrollContent(page, 1000);
+  while (!(await page.getByRole('button', { name: /^Wall, level/ }).isVisible())) {
+    await scrollContent(page, 700);
+  }
   await pressButton(page, /^Wall, level/);
   await pressButton(page, /^Edit Level/);
   await scrollContent(page, 400);

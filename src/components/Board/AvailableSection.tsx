@@ -60,8 +60,8 @@ export function AvailableSection({
           <ListRow
             icon="sleep"
             iconColor={colors.success}
-            title={idleWorkers.map(getWorkerName).join(', ')}
-            subtitle={reason}
+            title={reason}
+            subtitle={idleWorkers.map(getWorkerName).join(', ')}
           />
         </ListCard>
       ))}

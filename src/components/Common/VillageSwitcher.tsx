@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getKnownHallLevel, type VillageRecord } from '../../domain/village/villageRecord';
 import { selectNow } from '../../store/clockSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,6 +15,10 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
+/** Below this width, scaled by the text size, the name takes the room of the shield. */
+const COMPACT_WIDTH = 360;
+const MAX_LARGE_NAME_LENGTH = 12;
+
 interface VillageSwitcherProps {
   record: VillageRecord;
   /** Adds an "All villages" choice. */
@@ -27,6 +31,8 @@ export function VillageSwitcher({ record, allVillages }: VillageSwitcherProps): 
   const now = useAppSelector(selectNow);
   const records = useAppSelector(selectVillageRecords);
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_WIDTH;
   const isAllSelected = allVillages?.isSelected ?? false;
   const label = isAllSelected ? 'All villages' : record.village.name;
 
@@ -45,12 +51,14 @@ export function VillageSwitcher({ record, allVillages }: VillageSwitcherProps): 
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        {isAllSelected ? (
-          <Icon name="view-list" />
-        ) : (
+        {!isAllSelected && !isCompact && (
           <HallShield townHall={getKnownHallLevel(record, 'home', now)} size={26} />
         )}
-        <AppText variant="label" numberOfLines={1} style={layout.shrink}>
+        <AppText
+          variant={isCompact || label.length > MAX_LARGE_NAME_LENGTH ? 'secondaryStrong' : 'label'}
+          numberOfLines={2}
+          style={layout.shrink}
+        >
           {label}
         </AppText>
         <Icon name="chevron-down" size={20} color={colors.mutedText} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { getItemName } from '../../domain/catalog/catalog';
 import { describeStep, type UpgradeTarget } from '../../domain/planner/upgradeLabels';
 import { layout } from '../../theme/layout';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { AppText } from '../Common/AppText';
 
 interface UpgradeTitleProps {
@@ -16,7 +17,7 @@ export function UpgradeTitle({ target, count = 1 }: UpgradeTitleProps): ReactEle
     <AppText variant="strong" style={layout.shrink}>
       {getItemName(target.gameId)}{' '}
       <AppText variant="secondary">
-        {describeStep(target)}
+        {preventWrapping(describeStep(target))}
         {count > 1 && ` · ×${count}`}
       </AppText>
     </AppText>

@@ -29,18 +29,18 @@ export function ScheduleSummary({
   return (
     <Touchable accessibilityHint="Opens the schedule’s settings" onPress={onPress}>
       <Card gradient={HIGHLIGHT_GRADIENT} style={styles.card}>
-        <View style={layout.spreadRow}>
-          <AppText variant="secondary" color={colors.text} style={layout.shrink}>
-            {`${hall} maxed by`}
-          </AppText>
-          <Pill
-            icon="clock-edit-outline"
-            label={describeAvailability(context.settings.availability)}
-          />
-        </View>
-        <View style={layout.spreadWrapRow}>
-          <AppText variant="title">{formatFullDate(schedule.finishesAt)}</AppText>
-          <AppText variant="caption">{`Builders idle ${formatPercent(100 * schedule.builderIdleRatio, 1)} of the time`}</AppText>
+        <View style={[layout.spreadWrapRow, styles.columns]}>
+          <View>
+            <AppText variant="secondary" color={colors.text}>{`${hall} maxed by`}</AppText>
+            <AppText variant="title">{formatFullDate(schedule.finishesAt)}</AppText>
+          </View>
+          <View style={styles.availability}>
+            <Pill
+              icon="clock-edit-outline"
+              label={describeAvailability(context.settings.availability)}
+            />
+            <AppText variant="caption">{`Builders idle ${formatPercent(100 * schedule.builderIdleRatio, 1)}`}</AppText>
+          </View>
         </View>
         {schedule.blocked.length > 0 && (
           <AppText
@@ -54,5 +54,7 @@ export function ScheduleSummary({
 }
 
 const styles = StyleSheet.create({
+  columns: { columnGap: 0, rowGap: 6 },
+  availability: { alignItems: 'center', gap: 4 },
   card: { gap: 2, padding: 12 },
 });

@@ -18,7 +18,7 @@ export const AVAILABILITY_LABELS: Record<Availability['type'], string> = {
 
 export function describeAvailability(availability: Availability): string {
   return availability.type === 'checkIns'
-    ? `${formatCount(availability.minutes.length, 'check-in')} a day`
+    ? formatCount(availability.minutes.length, 'check-in')
     : AVAILABILITY_LABELS[availability.type];
 }
 

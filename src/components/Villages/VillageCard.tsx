@@ -16,6 +16,7 @@ import { colors } from '../../theme/colors';
 import { layout, radii, spacing } from '../../theme/layout';
 import { formatCount, formatPercent } from '../../utils/formatNumber';
 import { formatTimeLeft } from '../../utils/formatTime';
+import { preventWrapping } from '../../utils/preventWrapping';
 import { AppText } from '../Common/AppText';
 import { IconLabel } from '../Common/IconLabel';
 import { Pill } from '../Common/Pill';
@@ -68,7 +69,7 @@ function ProgressSummary({ state }: { state: VillageState }): ReactElement {
           {nextJob && (
             <TickingText
               variant="strong"
-              getText={(now) => formatTimeLeft(nextJob.finishesAt, now)}
+              getText={(now) => preventWrapping(formatTimeLeft(nextJob.finishesAt, now))}
             />
           )}
         </AppText>

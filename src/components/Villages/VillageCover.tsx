@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: -50, right: -70, width: 300, height: 260 },
   image: { position: 'absolute', right: '-4%', bottom: -18, width: '57%', height: 136 },
   identity: { width: '70%' },
-  name: { fontSize: 20, lineHeight: 24 },
+  name: { fontSize: 20, lineHeight: 24, textShadowColor: colors.surface, textShadowRadius: 4 },
 });
