@@ -38,6 +38,7 @@ export default defineConfig({
   },
   projects: [
     createProject('flows', 'e2e/flows', 390, 844),
+    createProject('bench', 'e2e/bench', 390, 844),
     createProject('screenshots-390', 'e2e/screenshots', 390, 844),
     createProject('screenshots-320', 'e2e/screenshots', 320, 640),
   ],
