@@ -27,7 +27,7 @@ export function BaseSelector({ state, selected, onSelect }: BaseSelectorProps): 
       {BASES.map((base) => {
         const hallLevel = getHallLevel(state, base);
         const { percent } = calculateBaseProgress(state, base);
-        const hall = hallLevel > 0 ? `${HALL_LABELS[base]} ${hallLevel}` : 'Not opened yet';
+        const hall = hallLevel > 0 ? `${HALL_LABELS[base]} ${hallLevel}` : 'No data yet';
         return (
           <Touchable
             key={base}

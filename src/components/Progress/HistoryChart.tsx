@@ -107,6 +107,6 @@ export function HistoryChart({ series, base, onSelectDay }: HistoryChartProps): 
 
 const styles = StyleSheet.create({
   axisText: { ...textStyles.caption, color: colors.mutedText },
-  axisLabel: { alignItems: 'flex-start' },
+  axisLabel: { justifyContent: 'flex-start' },
   dates: { marginTop: 8, marginLeft: AXIS_WIDTH },
 });

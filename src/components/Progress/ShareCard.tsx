@@ -106,13 +106,15 @@ export function ShareCard({
           style={styles.heroes}
         >
           {heroes.map(({ item, level }) => (
-            <ItemTile
-              key={item.gameId}
-              gameId={item.gameId}
-              size={36}
-              level={level}
-              isMaxed={level >= getMaxLevel(item, townHall)}
-            />
+            <View key={item.gameId} style={styles.hero}>
+              <ItemTile gameId={item.gameId} size={38} />
+              <CardText
+                variant="number"
+                color={level >= getMaxLevel(item, townHall) ? colors.warning : colors.text}
+              >
+                {level}
+              </CardText>
+            </View>
           ))}
         </View>
       )}
@@ -149,7 +151,8 @@ const styles = StyleSheet.create({
   },
   track: { marginTop: 2, marginBottom: 6, borderRadius: 3, backgroundColor: colors.background },
   bar: { height: 6, borderRadius: 3 },
-  heroes: { flexDirection: 'row', justifyContent: 'space-around', marginBottom: 4 },
+  heroes: { flexDirection: 'row', justifyContent: 'center' },
+  hero: { flex: 1, maxWidth: 64, alignItems: 'center', gap: 3 },
   gain: {
     padding: 7,
     borderRadius: radii.control,

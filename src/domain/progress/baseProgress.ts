@@ -6,7 +6,7 @@ import type { Base, GameItem } from '../catalog/types';
 import { listRemainingChains } from '../planner/remainingUpgrades';
 import type { UpgradeChain } from '../planner/upgradeChains';
 import { countMergedCopies } from '../village/merges';
-import { getHallLevel, getStructures } from '../village/structures';
+import { countCopies, getHallLevel, getStructures } from '../village/structures';
 import type { VillageState } from '../village/villageState';
 
 export interface LevelProgress {
@@ -63,7 +63,14 @@ function calculateItemProgress(
     const runningCount = timer?.kind === 'level' && timer.level < maxLevel ? 1 : 0;
     return runningCount + count * upgrades.filter(({ kind }) => kind === 'level').length;
   });
-  return { item, ...createProgress(ownedLevelCount + mergedLevelCount, remainingLevelCount) };
+  // A locked unit's first level is no upgrade, but it is available at this hall.
+  const isUnit = item.unlockedBy !== undefined && item.kind !== 'building';
+  const lockedLevelCount =
+    isUnit && chains.length > 0 && countCopies(state, item.gameId) === 0 ? 1 : 0;
+  return {
+    item,
+    ...createProgress(ownedLevelCount + mergedLevelCount, remainingLevelCount + lockedLevelCount),
+  };
 }
 
 function measureBase(state: VillageState, base: Base): BaseProgress {

@@ -2,10 +2,11 @@ import { groupBy } from '../../utils/collections';
 import type { Area } from '../catalog/areas';
 import type { Base, GameItem } from '../catalog/types';
 import type { PlanningContext } from '../planner/planningContext';
+import { getTimerTarget, getUpgradeTarget, type UpgradeTarget } from '../planner/upgradeLabels';
 import { getSchedule } from '../schedule/buildSchedule';
 import { listPlannedUpgrades } from '../schedule/schedule';
 import { listJobs } from '../workers/jobs';
-import { calculateBaseProgress } from './baseProgress';
+import { calculateBaseProgress, type ItemProgress } from './baseProgress';
 
 const ITEM_GOAL_COUNT = 3;
 
@@ -18,23 +19,38 @@ export interface Goal {
   finishesAt: number;
 }
 
+type LevelFinish = UpgradeTarget & { finishesAt: number };
+
 function compareGoals(first: Goal, second: Goal): number {
   return first.finishesAt === second.finishesAt
     ? first.remainingLevelCount - second.remainingLevelCount
     : first.finishesAt - second.finishesAt;
 }
 
-function listLevelFinishes(
-  context: PlanningContext,
-  base: Base,
-): { gameId: number; finishesAt: number }[] {
-  const running = listJobs(context.state)
-    .filter(({ timer }) => timer.kind === 'level')
-    .map(({ timer, finishesAt }) => ({ gameId: timer.gameId, finishesAt }));
-  const planned = listPlannedUpgrades(getSchedule(context, base))
-    .filter(({ upgrade }) => upgrade.kind === 'level')
-    .map(({ upgrade, finishesAt }) => ({ gameId: upgrade.item.gameId, finishesAt }));
-  return [...running, ...planned];
+function listLevelFinishes(context: PlanningContext, base: Base): LevelFinish[] {
+  const running = listJobs(context.state).map(({ timer, finishesAt }) => ({
+    ...getTimerTarget(timer),
+    finishesAt,
+  }));
+  const planned = listPlannedUpgrades(getSchedule(context, base)).map(
+    ({ upgrade, finishesAt }) => ({ ...getUpgradeTarget(upgrade), finishesAt }),
+  );
+  return [...running, ...planned].filter(({ kind }) => kind === 'level');
+}
+
+function getMaxedAt(
+  { item, remainingLevelCount }: ItemProgress,
+  finishesById: Map<number, LevelFinish[]>,
+): number {
+  const { gameId, unlockedBy } = item;
+  // A locked unit gets its first level when the building that unlocks it finishes.
+  const unlocks =
+    unlockedBy &&
+    finishesById.get(unlockedBy.gameId)?.filter(({ level }) => level === unlockedBy.level);
+  const finishes = [...(unlocks ?? []), ...(finishesById.get(gameId) ?? [])];
+  return finishes.length < remainingLevelCount
+    ? Infinity
+    : Math.max(...finishes.map((finish) => finish.finishesAt));
 }
 
 /** Lists the three items and the one area that the schedule maxes first, soonest first. */
@@ -46,11 +62,12 @@ export function listClosestGoals(context: PlanningContext, base: Base): Goal[] {
   const itemGoals = areas.flatMap(({ area, items }) =>
     items
       .filter((progress) => progress.remainingLevelCount > 0)
-      .map(({ item, remainingLevelCount }) => {
-        const instants = finishesById.get(item.gameId)?.map((finish) => finish.finishesAt) ?? [];
-        const finishesAt = instants.length < remainingLevelCount ? Infinity : Math.max(...instants);
-        return { area, item, remainingLevelCount, finishesAt };
-      }),
+      .map((progress) => ({
+        area,
+        item: progress.item,
+        remainingLevelCount: progress.remainingLevelCount,
+        finishesAt: getMaxedAt(progress, finishesById),
+      })),
   );
   const areaGoals = areas.flatMap(({ area, remainingLevelCount }) => {
     const instants = itemGoals.filter((goal) => goal.area === area).map((goal) => goal.finishesAt);
