@@ -1,5 +1,13 @@
 import { expect, type Page } from '@playwright/test';
-import { loadSampleVillages, openTab, pressButton, switchVillage, test } from '../support/app';
+import {
+  loadSampleVillages,
+  openTab,
+  openVillage,
+  pressButton,
+  runDevAction,
+  switchVillage,
+  test,
+} from '../support/app';
 import { captureScreen } from '../support/screenshots';
 import { runWithStorageFault } from '../support/storageFaults';
 
@@ -32,6 +40,8 @@ test('progress', async ({ page }) => {
   await pressButton(page, 'Close');
   await scrollToHeading(page, 'Closest goals');
   await captureScreen(page, 'progress-goals');
+  await scrollToHeading(page, 'Achievements');
+  await captureScreen(page, 'progress-achievements');
   await scrollToHeading(page, 'Snapshots');
   await captureScreen(page, 'progress-end');
   await page.getByRole('tab', { name: /^Builder Base,/ }).click();
@@ -83,6 +93,24 @@ test('first day', async ({ page }) => {
     await captureScreen(page, name);
     await pressButton(page, 'Back');
   }
+});
+
+test('inactive village', async ({ page }) => {
+  await loadSampleVillages(page);
+  await runDevAction(page, 'End the store subscription');
+  await pressButton(page, 'Keep these active');
+  await pressButton(page, 'Dismiss message');
+  await openVillage(page, 'Little Ford');
+  await pressButton(page, 'Reminders');
+  await captureScreen(page, 'reminders-read-only');
+  await openTab(page, 'Progress');
+  await switchVillage(page, 'Little Ford');
+  await captureScreen(page, 'progress-read-only');
+  await pressButton(page, 'All missions');
+  await captureScreen(page, 'missions-read-only');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Compare backups');
+  await captureScreen(page, 'snapshots-read-only');
 });
 
 test('missions', async ({ page }) => {

@@ -74,7 +74,7 @@ export async function recordDailyProgress(
     'WHERE villageId = ? ORDER BY date DESC LIMIT 1',
     [villageId],
   );
-  const days = listChangedDays(change, lastDay?.date ?? null);
+  const days = listChangedDays(change, lastDay);
   if (days[0]) {
     await replaceDays(connection, villageId, days[0].date, days);
   }

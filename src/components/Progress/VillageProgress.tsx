@@ -5,6 +5,7 @@ import { calculateBaseProgress } from '../../domain/progress/baseProgress';
 import { getHallLevel } from '../../domain/village/structures';
 import type { VillageRecord } from '../../domain/village/villageRecord';
 import { usePlanningContext } from '../../hooks/usePlanningContext';
+import { AchievementsSection } from '../Achievements/AchievementsSection';
 import { ListCard } from '../Common/ListCard';
 import { ListRow } from '../Common/ListRow';
 import { SectionHeader } from '../Common/SectionHeader';
@@ -32,8 +33,9 @@ export function VillageProgress({ record }: { record: VillageRecord }): ReactEle
       <HistoryCard record={record} base={base} now={now} />
       <CountedAreas context={context} base={base} onOpenItem={setOpenItem} />
       {!isMaxed && <ClosestGoals context={context} base={base} onOpenItem={setOpenItem} />}
-      {base === 'home' && <UncountedAreas context={context} onOpenItem={setOpenItem} />}
       <MissionsSection record={record} now={now} />
+      <AchievementsSection record={record} />
+      {base === 'home' && <UncountedAreas context={context} onOpenItem={setOpenItem} />}
       <SectionHeader title="Snapshots" />
       <ListCard>
         <ListRow

@@ -64,6 +64,18 @@ export function measureDays(
     .map((date) => measureDay(record, date, now));
 }
 
+/** Measures the days since `lastDay`, unless a restore has replaced the state that it was based on. */
+export function measureElapsedDays(
+  record: VillageRecord,
+  lastDay: DailyProgress | undefined,
+  now: number,
+): DailyProgress[] {
+  const isContinuous = lastDay?.importUpdatedAt === record.village.importUpdatedAt;
+  return isContinuous && lastDay.date <= getLocalDate(now)
+    ? measureDays(record, lastDay.date, now)
+    : [];
+}
+
 /** Returns the first day that the new state of `change` describes. */
 function getFirstChangedDate(change: StateChange, lastStoredDate: string): string {
   const { type, observedAt } = getObservation(change);
@@ -78,17 +90,15 @@ function getFirstChangedDate(change: StateChange, lastStoredDate: string): strin
 
 /**
  * Lists the days that passed under the previous state, then those of the new one. They replace the
- * stored rows from their first date on. `lastStoredDate` is null for a village without history.
+ * stored rows from their first date on. `lastDay` is the latest of those rows.
  */
 export function listChangedDays(
   change: StateChange,
-  lastStoredDate: string | null,
+  lastDay: DailyProgress | undefined,
 ): DailyProgress[] {
-  const { before, after, changedAt } = change;
-  const firstDate = getFirstChangedDate(change, lastStoredDate ?? '');
-  const elapsedDays =
-    lastStoredDate !== null && lastStoredDate < firstDate
-      ? measureDays(before, lastStoredDate, getDayStart(firstDate) - 1)
-      : [];
-  return [...elapsedDays, ...measureDays(after, firstDate, changedAt)];
+  const firstDate = getFirstChangedDate(change, lastDay?.date ?? '');
+  return [
+    ...measureElapsedDays(change.before, lastDay, getDayStart(firstDate) - 1),
+    ...measureDays(change.after, firstDate, change.changedAt),
+  ];
 }

@@ -3,7 +3,7 @@ import type { StateChange, VillageRecord } from '../village/villageRecord';
 
 /** What a change of state says about the game. */
 export interface Observation {
-  /** A `baseline` is a first import, a manual setup, or a profile before either. It gains nothing. */
+  /** A `baseline` gains nothing: a manual setup, a first import, or a profile with nothing to compare. */
   type: 'baseline' | 'export' | 'olderExport' | 'profile' | 'logging' | 'undo';
   /** When the game was in the new state. */
   observedAt: number;
@@ -14,7 +14,10 @@ export interface Observation {
 export function getObservation({ before, after, source, changedAt }: StateChange): Observation {
   const previousExportAt = before.village.importUpdatedAt;
   if (source !== 'import') {
-    const isBaseline = source === 'setup' || (source !== 'undo' && !hasBuildings(before.state));
+    const isUnconfirmed = previousExportAt === null && before.village.profileUpdatedAt === null;
+    const isBaseline =
+      source === 'setup' ||
+      (source === 'profile' && (isUnconfirmed || !hasBuildings(before.state)));
     return { type: isBaseline ? 'baseline' : source, observedAt: changedAt, previousExportAt };
   }
   const observedAt = after.village.importUpdatedAt ?? changedAt;

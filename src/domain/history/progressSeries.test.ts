@@ -23,6 +23,12 @@ describe('buildProgressSeries', () => {
     expect(listDates(storedDays, NOW)).toEqual(['2027-01-07', '2027-01-08']);
   });
 
+  it('keeps the last stored day when a restore brings back an older export', () => {
+    const storedDays = [{ ...createDay('2027-01-07', 50), importUpdatedAt: NOW + 1 }];
+
+    expect(buildProgressSeries(storedDays, RECORD, NOW, '')[0].percentHome).toBe(50);
+  });
+
   it('shows today alone when the clock precedes the whole history', () => {
     expect(listDates([createDay('2027-03-01', 50)], NOW)).toEqual(['2027-01-08']);
   });

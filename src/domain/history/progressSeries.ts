@@ -2,7 +2,13 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { sumBy } from '../../utils/collections';
 import type { Base } from '../catalog/types';
 import type { VillageRecord } from '../village/villageRecord';
-import { getDayStart, getLocalDate, measureDays, type DailyProgress } from './dailyProgress';
+import {
+  getDayStart,
+  getLocalDate,
+  measureDays,
+  measureElapsedDays,
+  type DailyProgress,
+} from './dailyProgress';
 import type { FinishedUpgrade } from './upgradeEntry';
 
 export interface RecentGain {
@@ -40,7 +46,7 @@ export function buildProgressSeries(
   const today = getLocalDate(now);
   const days = [
     ...storedDays,
-    ...measureDays(record, storedDays.at(-1)?.date ?? today, now),
+    ...measureElapsedDays(record, storedDays.at(-1), now),
     ...measureDays(record, today, now),
   ].filter(({ date }) => date <= today);
   const daysByDate = new Map(days.map((day) => [day.date, day]));

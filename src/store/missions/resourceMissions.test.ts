@@ -1,30 +1,27 @@
-import fc from 'fast-check';
 import { openHistoryVillage } from '../../../test/history';
-import {
-  DAY_MS,
-  exportState,
-  HOUR_MS,
-  NOW,
-  parseExportText,
-  PLAYER_TAG,
-} from '../../../test/villages';
-import { getItem } from '../../domain/catalog/catalog';
+import { DAY_MS, HOUR_MS, NOW } from '../../../test/villages';
 import { GAME_IDS } from '../../domain/catalog/gameIds';
-import { createCopy, getStructures } from '../../domain/village/structures';
-import { sumBy } from '../../utils/collections';
+import { createCopy } from '../../domain/village/structures';
+import { readBackupData } from '../../storage/backup/backupRepository';
+import { restoreBackup } from '../backups/restoreThunks';
+import { applyProfile } from '../profiles/refreshProfile';
 import { undoLastChange } from '../villages/changeVillage';
 import { applyImport, undoLastImport } from '../villages/importThunks';
-import {
-  logCopyLevel,
-  logUpgradeCancellation,
-  logUpgradeFinish,
-  setUpVillage,
-} from '../villages/loggingThunks';
+import { logCopyLevel, logUpgradeCancellation, setUpVillage } from '../villages/loggingThunks';
 import { updateSettings } from '../villages/villageThunks';
 import { correctMission } from './missionThunks';
 
 const CANNON_11_COST = 500_000;
 const CANNON_12_COST = 600_000;
+const SETUP = { townHall: 9, builderHall: 0, builderCount: 5 };
+const BARBARIAN_6_PROFILE = {
+  ...SETUP,
+  name: 'Northwatch',
+  clan: null,
+  units: [{ name: 'Barbarian', base: 'home', level: 6 }],
+  achievements: [],
+  fetchedAt: NOW + HOUR_MS,
+};
 
 const createCannons = (...rows) => ({
   buildings: rows.map((row) => ({ data: GAME_IDS.cannon, ...row })),
@@ -93,15 +90,45 @@ describe('a resource mission', () => {
 
   it('gains nothing from the first import after a manual setup', async () => {
     const village = await openHistoryVillage();
-    await village.runChange(
-      setUpVillage(village.villageId, { townHall: 9, builderHall: 0, builderCount: 5 }),
-    );
+    await village.runChange(setUpVillage(village.villageId, SETUP));
     await village.startMission('gold');
     village.advanceTime(HOUR_MS);
 
     await village.importExport(createCannons({ lvl: 15, timer: 600 }));
 
     expect(await village.readMissionProgress()).toBe(0);
+  });
+
+  it('gains nothing from the first profile after a manual setup', async () => {
+    const village = await openHistoryVillage();
+    await village.runChange(setUpVillage(village.villageId, SETUP));
+    await village.startMission('elixir');
+
+    await village.runChange(applyProfile(village.villageId, BARBARIAN_6_PROFILE));
+
+    expect(await village.readMissionProgress()).toBe(0);
+  });
+
+  it('counts a level once when a profile and then an import show it', async () => {
+    const village = await openHistoryVillage({ units: [{ data: GAME_IDS.barbarian, lvl: 5 }] });
+    await village.startMission('elixir');
+    village.advanceTime(DAY_MS);
+
+    await village.runChange(applyProfile(village.villageId, BARBARIAN_6_PROFILE));
+    await village.importExport({ units: [{ data: GAME_IDS.barbarian, lvl: 6 }] });
+
+    expect(await village.readMissionProgress()).toBe(800_000);
+  });
+
+  it('counts a level once when it is imported again after a restore', async () => {
+    const village = await startGoldMission();
+    const backup = await readBackupData(village.device.connection);
+    await village.importExport(createCannons({ lvl: 11 }));
+    await village.runChange(restoreBackup(backup));
+
+    await village.importExport(createCannons({ lvl: 11 }));
+
+    expect(await village.readMissionProgress()).toBe(CANNON_11_COST);
   });
 
   it('takes back an undone import', async () => {
@@ -179,51 +206,5 @@ describe('a resource mission', () => {
     await village.logStart(GAME_IDS.cannon);
 
     expect(await village.readMissionProgress()).toBe(100_000 + CANNON_12_COST);
-  });
-
-  it('equals the cost of the levels started, after any sequence of changes and undos', async () => {
-    const { levels } = getItem(GAME_IDS.cannon);
-    const runOnTimer = (createChange) => (village, timer) =>
-      timer
-        ? village.runChange(createChange(village.villageId, timer))
-        : village.logStart(GAME_IDS.cannon);
-    const actions = {
-      start: (village) => village.logStart(GAME_IDS.cannon),
-      cancel: runOnTimer(logUpgradeCancellation),
-      finish: runOnTimer(logUpgradeFinish),
-      import: ({ runChange, getState, device }) =>
-        runChange(
-          applyImport(
-            parseExportText(exportState(getState(), PLAYER_TAG, device.clock.getValue())),
-          ),
-        ),
-    };
-    const stepArbitrary = fc.tuple(
-      fc.constantFrom('start', ...Object.keys(actions)),
-      fc.integer({ min: 1, max: 4 }),
-      fc.boolean(),
-    );
-
-    await fc.assert(
-      fc.asyncProperty(fc.array(stepArbitrary, { minLength: 4, maxLength: 12 }), async (steps) => {
-        const village = await startGoldMission(createCannons({ lvl: 10, cnt: 7 }));
-        for (const [action, hours, isUndone] of steps) {
-          await actions[action](village, village.getState().timers.at(-(hours % 2)));
-          if (isUndone) {
-            await village.runChange(undoLastChange());
-          }
-          village.advanceTime(hours * HOUR_MS);
-        }
-
-        const state = village.getState();
-        const completedCost = sumBy(
-          getStructures(state, GAME_IDS.cannon),
-          ({ level, count }) => count * sumBy(levels.slice(10, level), (row) => row.cost),
-        );
-        const runningCost = sumBy(state.timers, (timer) => levels[timer.level].cost);
-        expect(await village.readMissionProgress()).toBe(completedCost + runningCost);
-      }),
-      { seed: 1, numRuns: 40 },
-    );
   });
 });

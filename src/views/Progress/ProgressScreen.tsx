@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AchievementsSection } from '../../components/Achievements/AchievementsSection';
 import { ReadOnlyBanner } from '../../components/Common/ReadOnlyBanner';
 import { RoundButton } from '../../components/Common/RoundButton';
 import { Screen } from '../../components/Common/Screen';
@@ -44,6 +45,9 @@ export function ProgressScreen(): ReactElement {
         <VillageProgress key={villageId} record={record} />
       ) : (
         <NoVillageData villageId={villageId} />
+      )}
+      {!hasData && record.village.profileUpdatedAt !== null && (
+        <AchievementsSection record={record} />
       )}
     </Screen>
   );
