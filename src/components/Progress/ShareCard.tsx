@@ -22,6 +22,8 @@ import { Icon } from '../Common/Icon';
 import { ItemTile } from '../Common/ItemTile';
 import { formatGain } from './GainPill';
 
+const MAX_LARGE_NAME_LENGTH = 11;
+
 const HEROES = catalog.items.filter((item) => item.kind === 'hero' && item.base === 'home');
 
 interface ShareCardProps {
@@ -80,7 +82,7 @@ export function ShareCard({
       <View style={styles.identity}>
         <HallShield townHall={townHall} size={48} />
         <View style={layout.fill}>
-          <CardText variant="tabTitle" numberOfLines={2} adjustsFontSizeToFit>
+          <CardText variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'tabTitle'}>
             {name}
           </CardText>
           {playerTag && (

@@ -41,7 +41,7 @@ export function VillageProgress({ record }: { record: VillageRecord }): ReactEle
         <ListRow
           icon="compare-horizontal"
           title="Compare backups"
-          subtitle="What changed between two days"
+          subtitle="See which levels changed"
           accessibilityLabel="Compare backups"
           onPress={() => navigation.navigate('Snapshots', { villageId: record.village.id })}
         />

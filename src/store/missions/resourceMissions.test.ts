@@ -6,7 +6,7 @@ import { readBackupData } from '../../storage/backup/backupRepository';
 import { restoreBackup } from '../backups/restoreThunks';
 import { applyProfile } from '../profiles/refreshProfile';
 import { undoLastChange } from '../villages/changeVillage';
-import { applyImport, undoLastImport } from '../villages/importThunks';
+import { undoLastImport } from '../villages/importThunks';
 import { logCopyLevel, logUpgradeCancellation, setUpVillage } from '../villages/loggingThunks';
 import { updateSettings } from '../villages/villageThunks';
 import { correctMission } from './missionThunks';

@@ -27,7 +27,8 @@ async function openReminders(promptAnswer = 'granted') {
 }
 
 async function readPending(device) {
-  await act(() => jest.advanceTimersByTimeAsync(SECOND_MS / 5));
+  act(() => jest.advanceTimersByTime(SECOND_MS / 10));
+  await flushPromises();
   return device.services.notifications.listPending();
 }
 
