@@ -11,7 +11,7 @@ import { SAMPLE_VILLAGES } from './sampleVillages';
 // `npm run generate:samples --prefix server` records sampleResponses.json from the dev server.
 
 const CLAN_CACHE_AGE_MS = 25 * millisecondsInMinute;
-const REFRESH_AGES_DAYS = [35, 28, 19, 12, 6, 1, 0];
+const REFRESH_AGES_DAYS = [35, 19, 6, 0];
 
 /** Moves every instant in `response`, so that it was fetched at `fetchedAt`. */
 function shiftInstants(response: unknown, fetchedAt: number): unknown {
@@ -25,10 +25,10 @@ function removeLastStar(achievement: ReportedAchievement): ReportedAchievement {
   return { ...achievement, stars: Math.max(0, achievement.stars - 1), value: 0 };
 }
 
-/** Returns the profile at each refresh, oldest first. Each one shows one more star than the last. */
+/** Returns the profile at each refresh, oldest first. Each shows two more stars. */
 function listPastProfiles(profile: Profile): Profile[] {
   return REFRESH_AGES_DAYS.map((ageDays, refreshIndex) => {
-    const missingStarCount = REFRESH_AGES_DAYS.length - 1 - refreshIndex;
+    const missingStarCount = 2 * (REFRESH_AGES_DAYS.length - 1 - refreshIndex);
     return {
       ...profile,
       fetchedAt: profile.fetchedAt - ageDays * millisecondsInDay,
@@ -42,7 +42,8 @@ function listPastProfiles(profile: Profile): Profile[] {
 export async function loadSampleProfiles(loader: SampleLoader): Promise<void> {
   const { dispatch } = loader.store;
   loader.setClock(loader.now);
-  for (const sample of SAMPLE_VILLAGES) {
+  // The last village has no profile, so that its first refresh can be tried.
+  for (const sample of SAMPLE_VILLAGES.slice(0, -1)) {
     const response = sampleResponses.profiles.find(({ tag }) => tag === sample.playerTag);
     const latest = profileSchema.parse(shiftInstants(response, loader.now - millisecondsInHour));
     for (const profile of listPastProfiles(latest)) {

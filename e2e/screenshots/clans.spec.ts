@@ -31,7 +31,7 @@ test('clans, wars and leagues', async ({ page }) => {
   await captureScreen(page, 'clan-war-pending');
   await page.getByRole('radio', { name: /Open bases/ }).click();
   await captureScreen(page, 'clan-war-open-bases');
-  await page.getByRole('radio', { name: 'All', exact: true }).last().click();
+  await page.getByRole('radio', { name: 'Team' }).click();
   await pressButton(page, /Northwatch You/);
   await captureScreen(page, 'clan-war-member');
   await pressButton(page, 'Close');

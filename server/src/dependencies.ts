@@ -5,6 +5,7 @@ import { createGameApi, type GameApi } from './game-api/gameApi.js';
 import type { PrismaClient } from './generated/prisma/client.js';
 import { createMailer, type Mailer } from './mail/mailer.js';
 import { createRateLimiter, type RateLimiter } from './rateLimiter.js';
+import { createSessionStore, type SessionStore } from './sessionStore.js';
 
 export interface Clock {
   now(): number;
@@ -15,6 +16,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   prisma: PrismaClient;
+  sessionStore: SessionStore;
   mailer: Mailer;
   gameApi: GameApi;
   rateLimiter: RateLimiter;
@@ -29,6 +31,7 @@ export function createDependencies(env: Env, logger: Logger, clock: Clock = Date
     clock,
     logger,
     prisma,
+    sessionStore: createSessionStore(prisma),
     mailer: createMailer(env, logger),
     gameApi: createGameApi(env, pool, clock),
     rateLimiter: createRateLimiter(pool, env.AUTH_SECRET),

@@ -1,30 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import type { AchievementHistory } from '../domain/achievements/achievement';
 import type { Village } from '../domain/village/village';
-import { useAppDispatch } from '../store/hooks';
 import { loadAchievements } from '../store/profiles/loadAchievements';
+import { useStoredData, type StoredData } from './useStoredData';
 
-type LoadResult = { status: 'loaded'; history: AchievementHistory } | { status: 'failed' };
-
-export type AchievementsQuery = (LoadResult | { status: 'loading' }) & { retry: () => void };
+export type AchievementsQuery = StoredData<AchievementHistory>;
 
 /** Reloads whenever the village row changes, as it does with a profile refresh or a restore. */
 export function useAchievements(village: Village): AchievementsQuery {
-  const dispatch = useAppDispatch();
-  const [latest, setLatest] = useState<{ villageId: string; result: LoadResult }>();
-  const [attemptCount, setAttemptCount] = useState(0);
-
-  // Transactions run in order, so the last load to start is also the last to finish.
-  useEffect(() => {
-    const villageId = village.id;
-    dispatch(loadAchievements(villageId)).then(
-      (history) => setLatest({ villageId, result: { status: 'loaded', history } }),
-      () => setLatest({ villageId, result: { status: 'failed' } }),
-    );
-  }, [dispatch, village, attemptCount]);
-
-  const retry = (): void => setAttemptCount(attemptCount + 1);
-  return latest?.villageId === village.id
-    ? { ...latest.result, retry }
-    : { status: 'loading', retry };
+  return useStoredData(useMemo(() => loadAchievements(village.id), [village]));
 }

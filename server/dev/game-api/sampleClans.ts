@@ -20,7 +20,9 @@ export interface SampleMember {
 const MEMBER_NAMES = (
   'Kestrel,Bramble,Oakhollow,Tinder,Marlowe,Juniper,Flintlock,Saffron,Wren,Thistledown,Corvus,' +
   'Halcyon,Barrow,Quill,Lady Wolframite,Sorrel,Дозорный,Pike,Foxglove,Garnet,Heron,Ironwood,' +
-  'Larkspur,Nettle,Osprey,Rook,Sable,Tamarack,Umber,Vesper,Yarrow,Zephyr'
+  'Larkspur,Nettle,Osprey,Rook,Sable,Tamarack,Umber,Vesper,Yarrow,Zephyr,Alder,Briar,Cinder,' +
+  'Dunlin,Elowen,Fennel,Gorse,Hazel,Isolde,Jackdaw,Kit,Lichen,Merlin,Nightjar,Onyx,Plover,' +
+  'Rowan,Shrike,Teasel,Ulric,Vetch,Whin'
 ).split(',');
 
 function defineClan(tag: string, name: string, overrides: Partial<SampleClan> = {}): SampleClan {
@@ -55,7 +57,7 @@ export const SAMPLE_CLANS = {
 /** Lists the members from the highest Town Hall to the lowest. */
 export function listMembers(clan: SampleClan): SampleMember[] {
   const villages = sampleVillages.filter(({ name }) => clan.villageNames.includes(name));
-  const nameOffset = pickInteger(clan.tag, 0, MEMBER_NAMES.length - 1);
+  const nameOffset = pickInteger(clan.name, 0, MEMBER_NAMES.length - 1);
   const names = [...MEMBER_NAMES.slice(nameOffset), ...MEMBER_NAMES.slice(0, nameOffset)];
   const others = names.slice(0, clan.memberCount - villages.length).map((name, index) => ({
     tag: createTag(`${clan.tag} ${name}`),

@@ -68,7 +68,7 @@ export function AchievementsSection({ record }: { record: VillageRecord }): Reac
   const navigation = useNavigation();
   const villageId = record.village.id;
   const query = useAchievements(record.village);
-  const hasAchievements = query.status === 'loaded' && query.history.achievements.length > 0;
+  const hasAchievements = query.status === 'ready' && query.history.achievements.length > 0;
   const seeAll = {
     label: 'See all',
     onPress: (): void => navigation.navigate('Achievements', { villageId }),
@@ -78,11 +78,11 @@ export function AchievementsSection({ record }: { record: VillageRecord }): Reac
       <SectionHeader title="Achievements" action={hasAchievements ? seeAll : undefined} />
       {query.status === 'loading' && <Skeleton rowCount={PREVIEW_ROW_COUNT} />}
       {query.status === 'failed' && (
-        <Banner tone="danger" action={{ label: 'Try again', onPress: query.retry }}>
+        <Banner tone="danger" action={{ label: 'Try again', onPress: query.reload }}>
           Achievements could not be read from this phone.
         </Banner>
       )}
-      {query.status === 'loaded' && (
+      {query.status === 'ready' && (
         <NearestAchievements villageId={villageId} history={query.history} />
       )}
     </View>

@@ -44,7 +44,7 @@ function WarSummary({ war }: { war: War }): ReactElement {
         </View>
         {hasStarted && <WarScore war={war} variant="title" />}
       </View>
-      {hasStarted && <ProgressBar fraction={war.clan.attackCount / attackLimit} />}
+      {war.state === 'battle' && <ProgressBar fraction={war.clan.attackCount / attackLimit} />}
       <View style={layout.wrapRow}>
         <WarStatusPill war={war} />
         <OwnAttacksPills war={war} />

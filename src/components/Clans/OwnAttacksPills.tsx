@@ -10,7 +10,7 @@ import { selectOwnTags } from '../../store/clans/clanSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/colors';
 import { formatCount } from '../../utils/formatNumber';
-import { Pill } from '../Common/Pill';
+import { SolidPill } from './SolidPill';
 
 /** A pill for each of the user's villages that can still attack in `war`. */
 export function OwnAttacksPills({ war }: { war: War }): ReactElement[] {
@@ -19,7 +19,7 @@ export function OwnAttacksPills({ war }: { war: War }): ReactElement[] {
   const members =
     state === 'ended' ? [] : listPendingAttackers(war).filter(({ tag }) => ownTags.has(tag));
   return members.map((member) => (
-    <Pill
+    <SolidPill
       key={member.tag}
       icon="sword"
       color={state === 'battle' ? colors.success : colors.mutedText}

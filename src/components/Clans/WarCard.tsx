@@ -5,9 +5,11 @@ import { getAttackLimit } from '../../domain/clans/warProgress';
 import { applyOpacity, colors, type Gradient } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { formatPercent } from '../../utils/formatNumber';
+import { formatDayAndTime } from '../../utils/formatTime';
 import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { ProgressBar } from '../Common/ProgressBar';
+import { TickingText } from '../Common/TickingText';
 import { ClanCrest } from './ClanCrest';
 import { WarScore } from './WarScore';
 import { WarStatusPill } from './WarStatusPill';
@@ -64,8 +66,18 @@ function Comparison({ war, label, getText, getFraction }: ComparisonProps): Reac
   );
 }
 
-export function WarCard({ war }: { war: War }): ReactElement {
+function BattleFigures({ war }: { war: War }): ReactElement {
   const attackLimit = getAttackLimit(war);
+  return (
+    <>
+      <Comparison war={war} label="Destruction" getText={({ destructionPct }) => formatPercent(destructionPct, 2)} getFraction={({ destructionPct }) => destructionPct / 100} />
+      <Comparison war={war} label="Attacks used" getText={({ attackCount }) => `${attackCount} of ${attackLimit}`} getFraction={({ attackCount }) => attackCount / attackLimit} />
+    </>
+  );
+}
+
+export function WarCard({ war }: { war: War }): ReactElement {
+  const hasScore = war.state !== 'preparation';
   const hasThreeDigits = Math.max(war.clan.stars, war.opponent.stars) >= 100;
   return (
     <Card gradient={WAR_GRADIENT} style={layout.cardStack}>
@@ -74,21 +86,16 @@ export function WarCard({ war }: { war: War }): ReactElement {
       </View>
       <View style={styles.sides}>
         <SideCrest side={war.clan} />
-        <WarScore war={war} variant={hasThreeDigits ? 'tabTitle' : 'hero'} />
+        <View style={layout.centered}>
+          {hasScore ? <WarScore war={war} variant={hasThreeDigits ? 'tabTitle' : 'hero'} /> : <AppText variant="hero">vs</AppText>}
+        </View>
         <SideCrest side={war.opponent} />
       </View>
-      <Comparison
-        war={war}
-        label="Destruction"
-        getText={({ destructionPct }) => formatPercent(destructionPct, 2)}
-        getFraction={({ destructionPct }) => destructionPct / 100}
-      />
-      <Comparison
-        war={war}
-        label="Attacks used"
-        getText={({ attackCount }) => `${attackCount} of ${attackLimit}`}
-        getFraction={({ attackCount }) => attackCount / attackLimit}
-      />
+      {hasScore ? (
+        <BattleFigures war={war} />
+      ) : (
+        <TickingText variant="secondary" align="center" getText={(now) => `Battle day: ${formatDayAndTime(war.startsAt, now)} to ${formatDayAndTime(war.endsAt, now)}`} />
+      )}
     </Card>
   );
 }

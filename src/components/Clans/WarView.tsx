@@ -9,6 +9,7 @@ import {
 } from '../../domain/clans/warProgress';
 import { useTickingValue } from '../../hooks/useTickingValue';
 import { createRange } from '../../utils/collections';
+import { formatCount } from '../../utils/formatNumber';
 import { Banner } from '../Common/Banner';
 import { ChipGroup } from '../Common/ChipGroup';
 import { SectionHeader } from '../Common/SectionHeader';
@@ -19,6 +20,7 @@ import { WarMemberSheet } from './WarMemberSheet';
 
 const FILTERS = ['all', 'pending', 'openBases', 'opponent'] as const;
 type Filter = (typeof FILTERS)[number];
+const LINEUP_FILTERS: Filter[] = ['all', 'opponent'];
 
 const EMPTY_MESSAGES: Record<Filter, string> = {
   all: 'The game lists no members.',
@@ -28,9 +30,26 @@ const EMPTY_MESSAGES: Record<Filter, string> = {
 };
 
 function listColumns(war: War, member: WarMember, filter: Filter): (WarAttack | undefined)[] {
+  if (war.state === 'preparation') {
+    return [];
+  }
   return filter === 'openBases'
     ? [findBestAttack(war.clan, member.tag)?.attack]
     : createRange(war.attacksPerMember).map((index) => member.attacks[index]);
+}
+
+function getHeading(war: War, filter: Filter, hasEnded: boolean): { title: string; detail: string } {
+  if (war.state === 'preparation') {
+    return { title: 'Lineup', detail: `${formatCount(war.attacksPerMember, 'attack')} each` };
+  }
+  if (filter === 'openBases') {
+    return { title: 'Open bases', detail: 'best attack on each' };
+  }
+  const side = filter === 'opponent' ? war.opponent : war.clan;
+  return {
+    title: filter === 'opponent' ? 'Enemy attacks' : 'Attacks',
+    detail: `${getAttackLimit(war) - side.attackCount} ${hasEnded ? 'unused' : 'left'}`,
+  };
 }
 
 interface WarViewProps {
@@ -50,28 +69,19 @@ export function WarView({ war, refreshControl }: WarViewProps): ReactElement {
     opponent: war.opponent.members,
   };
   const labelByFilter: Record<Filter, string> = {
-    all: 'All',
+    all: 'Team',
     pending: `${hasEnded ? 'Missed' : 'To attack'} ${membersByFilter.pending.length}`,
     openBases: `Open bases ${membersByFilter.openBases.length}`,
     opponent: 'Enemy',
   };
-  const side = filter === 'opponent' ? war.opponent : war.clan;
-  const unusedCount = getAttackLimit(war) - side.attackCount;
 
   const header = (
     <>
       <WarCard war={war} />
-      {filter === 'openBases' ? (
-        <SectionHeader title="Open bases" detail="with the best attack on each" />
-      ) : (
-        <SectionHeader
-          title={filter === 'opponent' ? 'Enemy attacks' : 'Attacks'}
-          detail={`${unusedCount} ${hasEnded ? 'unused' : 'left'}`}
-        />
-      )}
+      <SectionHeader {...getHeading(war, filter, hasEnded)} />
       <ChipGroup
         isScrollable
-        values={FILTERS}
+        values={war.state === 'preparation' ? LINEUP_FILTERS : FILTERS}
         selected={filter}
         getLabel={(value) => labelByFilter[value]}
         onSelect={setFilter}

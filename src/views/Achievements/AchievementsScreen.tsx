@@ -44,7 +44,7 @@ function Placeholder({
         title="Achievements did not load"
         message="They could not be read from this phone."
       >
-        <AppButton icon="refresh" label="Try again" onPress={query.retry} />
+        <AppButton icon="refresh" label="Try again" onPress={query.reload} />
       </EmptyState>
     );
   }
@@ -68,7 +68,7 @@ export function AchievementsScreen({
   const [view, setView] = useState(params.view ?? 'pending');
   const query = useAchievements(village);
   const isOnline = useIsOnline();
-  const hasAchievements = query.status === 'loaded' && query.history.achievements.length > 0;
+  const hasAchievements = query.status === 'ready' && query.history.achievements.length > 0;
   return (
     <Screen
       isScrollable={!hasAchievements}

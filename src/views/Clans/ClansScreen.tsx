@@ -1,4 +1,4 @@
-import knightBanner from '@iconify-icons/game-icons/knight-banner';
+import swordsEmblem from '@iconify-icons/game-icons/swords-emblem';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { ClanCard } from '../../components/Clans/ClanCard';
@@ -75,7 +75,7 @@ export function ClansScreen(): ReactElement {
         renderItem={({ item }) => <ClanCard clan={item} />}
         ListEmptyComponent={
           <EmptyState
-            glyph={knightBanner}
+            glyph={swordsEmblem}
             title="Follow your first clan"
             message="See its war, who still has to attack, and where it stands in the league."
           >

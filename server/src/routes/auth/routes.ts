@@ -17,7 +17,6 @@ import {
   sessionSchema,
   verificationSchema,
 } from './schemas.js';
-import { createSession } from './sessions.js';
 import { consumeCode, issueCode } from './signInCodes.js';
 
 const MAX_BODY_BYTES = 4096;
@@ -63,7 +62,7 @@ const signOutRoute = createRoute({
 });
 
 export function createAuthRouter(dependencies: Dependencies): OpenAPIHono {
-  const { prisma, rateLimiter, clock, env } = dependencies;
+  const { prisma, sessionStore, rateLimiter, clock, env } = dependencies;
   const router = createRouter();
 
   router.openapi(requestCodeRoute, async (context) => {
@@ -85,12 +84,12 @@ export function createAuthRouter(dependencies: Dependencies): OpenAPIHono {
       create: { email, createdAt: new Date(now) },
       update: { email },
     });
-    const token = await createSession(prisma, account.id, now);
+    const token = await sessionStore.createSession(account.id, now);
     return context.json({ token, email, plan: getPlan(account.trialEndsAt, now) }, 200);
   });
 
   router.openapi({ ...signOutRoute, middleware: requireSession(dependencies) }, async (context) => {
-    await prisma.session.deleteMany({ where: { tokenHash: context.get('session').tokenHash } });
+    await sessionStore.revokeSession(context.get('session'));
     return context.body(null, 204);
   });
 

@@ -24,6 +24,9 @@ import { backupEntrySchema, backupIdSchema, backupListSchema, backupSchema } fro
 
 const MAX_BACKUP_BYTES = 64 * 1024 * 1024;
 
+/** Level 1 is several times faster than the default. Each chunk is one thread pool task. */
+const ZLIB_OPTIONS = { level: 1, chunkSize: 256 * 1024 };
+
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
@@ -107,7 +110,7 @@ export function createBackupRouter(dependencies: Dependencies): OpenAPIHono {
     const { id, formatVersion, summary } = context.req.valid('json');
     const body = Buffer.from(await context.req.text());
     const entry = { id, formatVersion, summary, createdAt: clock.now(), sizeBytes: body.length };
-    const result = await insertBackup(prisma, accountId, entry, await gzip(body));
+    const result = await insertBackup(prisma, accountId, entry, await gzip(body, ZLIB_OPTIONS));
     return result.isNew ? context.json(result.entry, 201) : context.json(result.entry, 200);
   });
 
@@ -134,7 +137,7 @@ export function createBackupRouter(dependencies: Dependencies): OpenAPIHono {
     context.header('Content-Type', 'application/json');
     return encoding === 'gzip'
       ? context.body(gzippedBody, 200, { 'Content-Encoding': 'gzip' })
-      : context.body(await gunzip(gzippedBody));
+      : context.body(await gunzip(gzippedBody, ZLIB_OPTIONS));
   });
 
   router.openapi({ ...deleteRoute, middleware }, async (context) => {
