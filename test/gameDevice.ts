@@ -1,5 +1,11 @@
 import { AxiosError } from 'axios';
-import { CLAN, createClanDetails, createLeagueReport, createProfile, createWarReport } from './gameData';
+import {
+  CLAN,
+  createClanDetails,
+  createLeagueReport,
+  createProfile,
+  createWarReport,
+} from './gameData';
 import { createTestDevice } from './testDevice';
 import { PLAYER_TAG } from './villages';
 
@@ -24,7 +30,13 @@ export function createErrorReply(status: number, code: string) {
  */
 export async function createGameDevice(overrides = {}) {
   const device = await createTestDevice();
-  const replies = { profile: createProfile(), details: createClanDetails(), war: createWarReport(), league: createLeagueReport(), ...overrides };
+  const replies = {
+    profile: createProfile(),
+    details: createClanDetails(),
+    war: createWarReport(),
+    league: createLeagueReport(),
+    ...overrides,
+  };
   const requestedResources: string[] = [];
   device.services.api.adapter = async (config) => {
     const resource = RESOURCE_BY_URL[config.url];

@@ -19,9 +19,17 @@ interface GameSetup {
 }
 
 /** Starts the app with one village, Northwatch. */
-export async function renderGameApp({ replies, profiles = [], clanCache, isOnline = true }: GameSetup = {}) {
+export async function renderGameApp({
+  replies,
+  profiles = [],
+  clanCache,
+  isOnline = true,
+}: GameSetup = {}) {
   const device = await createGameDevice(replies);
-  const { store, villageId } = await openTestStore({ device, villages: { Northwatch: createExportText() } });
+  const { store, villageId } = await openTestStore({
+    device,
+    villages: { Northwatch: createExportText() },
+  });
   for (const profile of profiles) {
     await store.dispatch(applyProfile(villageId, profile));
   }

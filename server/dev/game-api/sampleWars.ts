@@ -49,7 +49,7 @@ function listAttacks(
   for (const [index, attacker] of attackers.entries()) {
     for (const defender of defenders.slice(index, index + (war.attacksPerMember ?? 1))) {
       const seed = `${attacker.tag} ${defender.tag}`;
-      const destructionPercentage = Math.min(100, pickInteger(`${seed} score`, 52, 135));
+      const destructionPercentage = Math.min(100, pickInteger(`${seed} damage`, 52, 135));
       if (pickInteger(seed, 1, 100) <= USED_ATTACK_PCT[getState(war)]) {
         attacks.push({
           attackerTag: attacker.tag,

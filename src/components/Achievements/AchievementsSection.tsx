@@ -68,7 +68,7 @@ export function AchievementsSection({ record }: { record: VillageRecord }): Reac
   const navigation = useNavigation();
   const villageId = record.village.id;
   const query = useAchievements(record.village);
-  const hasAchievements = query.status === 'ready' && query.history.achievements.length > 0;
+  const hasAchievements = query.status === 'ready' && query.data.achievements.length > 0;
   const seeAll = {
     label: 'See all',
     onPress: (): void => navigation.navigate('Achievements', { villageId }),
@@ -83,7 +83,7 @@ export function AchievementsSection({ record }: { record: VillageRecord }): Reac
         </Banner>
       )}
       {query.status === 'ready' && (
-        <NearestAchievements villageId={villageId} history={query.history} />
+        <NearestAchievements villageId={villageId} history={query.data} />
       )}
     </View>
   );

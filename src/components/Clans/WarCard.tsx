@@ -70,8 +70,18 @@ function BattleFigures({ war }: { war: War }): ReactElement {
   const attackLimit = getAttackLimit(war);
   return (
     <>
-      <Comparison war={war} label="Destruction" getText={({ destructionPct }) => formatPercent(destructionPct, 2)} getFraction={({ destructionPct }) => destructionPct / 100} />
-      <Comparison war={war} label="Attacks used" getText={({ attackCount }) => `${attackCount} of ${attackLimit}`} getFraction={({ attackCount }) => attackCount / attackLimit} />
+      <Comparison
+        war={war}
+        label="Destruction"
+        getText={({ destructionPct }) => formatPercent(destructionPct, 2)}
+        getFraction={({ destructionPct }) => destructionPct / 100}
+      />
+      <Comparison
+        war={war}
+        label="Attacks used"
+        getText={({ attackCount }) => `${attackCount} of ${attackLimit}`}
+        getFraction={({ attackCount }) => attackCount / attackLimit}
+      />
     </>
   );
 }
@@ -87,14 +97,24 @@ export function WarCard({ war }: { war: War }): ReactElement {
       <View style={styles.sides}>
         <SideCrest side={war.clan} />
         <View style={layout.centered}>
-          {hasScore ? <WarScore war={war} variant={hasThreeDigits ? 'tabTitle' : 'hero'} /> : <AppText variant="hero">vs</AppText>}
+          {hasScore ? (
+            <WarScore war={war} variant={hasThreeDigits ? 'tabTitle' : 'hero'} />
+          ) : (
+            <AppText variant="hero">vs</AppText>
+          )}
         </View>
         <SideCrest side={war.opponent} />
       </View>
       {hasScore ? (
         <BattleFigures war={war} />
       ) : (
-        <TickingText variant="secondary" align="center" getText={(now) => `Battle day: ${formatDayAndTime(war.startsAt, now)} to ${formatDayAndTime(war.endsAt, now)}`} />
+        <TickingText
+          variant="secondary"
+          align="center"
+          getText={(now) =>
+            `Battle day: ${formatDayAndTime(war.startsAt, now)} to ${formatDayAndTime(war.endsAt, now)}`
+          }
+        />
       )}
     </Card>
   );

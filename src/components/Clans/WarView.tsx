@@ -38,7 +38,11 @@ function listColumns(war: War, member: WarMember, filter: Filter): (WarAttack | 
     : createRange(war.attacksPerMember).map((index) => member.attacks[index]);
 }
 
-function getHeading(war: War, filter: Filter, hasEnded: boolean): { title: string; detail: string } {
+function getHeading(
+  war: War,
+  filter: Filter,
+  hasEnded: boolean,
+): { title: string; detail: string } {
   if (war.state === 'preparation') {
     return { title: 'Lineup', detail: `${formatCount(war.attacksPerMember, 'attack')} each` };
   }

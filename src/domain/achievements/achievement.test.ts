@@ -10,11 +10,17 @@ describe('listPendingAchievements', () => {
       createAchievement({ name: 'Halfway', value: 5, target: 10 }),
     ];
 
-    expect(listPendingAchievements(achievements).map(({ name }) => name)).toEqual(['Near', 'Halfway', 'Far']);
+    expect(listPendingAchievements(achievements).map(({ name }) => name)).toEqual([
+      'Near',
+      'Halfway',
+      'Far',
+    ]);
   });
 
   it('leaves out an achievement that is complete with one star', () => {
-    expect(listPendingAchievements([createAchievement({ stars: 1, value: 2, target: 1 })])).toEqual([]);
+    expect(listPendingAchievements([createAchievement({ stars: 1, value: 2, target: 1 })])).toEqual(
+      [],
+    );
   });
 });
 

@@ -8,7 +8,10 @@ const COMPLETE = createAchievement({ stars: 3, value: 1004, target: 1000 });
 
 describe('mergeAchievements', () => {
   it('invents no date for what the first refresh shows', () => {
-    expect(mergeAchievements([], [COMPLETE], NOW)).toEqual({ achievements: [{ ...COMPLETE, completedAt: null }], logEntries: [] });
+    expect(mergeAchievements([], [COMPLETE], NOW)).toEqual({
+      achievements: [{ ...COMPLETE, completedAt: null }],
+      logEntries: [],
+    });
   });
 
   it('logs each of two new stars', () => {
@@ -21,7 +24,9 @@ describe('mergeAchievements', () => {
   it('keeps the date on which a completion was first seen', () => {
     const { achievements } = mergeAchievements([PENDING], [COMPLETE], NOW);
 
-    expect(mergeAchievements(achievements, [COMPLETE], NOW + DAY_MS).achievements[0].completedAt).toBe(NOW);
+    expect(
+      mergeAchievements(achievements, [COMPLETE], NOW + DAY_MS).achievements[0].completedAt,
+    ).toBe(NOW);
   });
 
   it('logs every star above the first report once, in whatever order reports arrive', () => {

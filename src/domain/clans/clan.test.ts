@@ -20,7 +20,11 @@ describe('cacheResponses', () => {
 
 describe('getClanCache', () => {
   it('reads any unusable text as an empty cache', () => {
-    const texts = fc.oneof(fc.string(), fc.json(), fc.json().map((json) => `{"war":${json}}`));
+    const texts = fc.oneof(
+      fc.string(),
+      fc.json(),
+      fc.json().map((json) => `{"war":${json}}`),
+    );
 
     fc.assert(
       fc.property(texts, (cachedJson) => {

@@ -21,10 +21,16 @@ describe('findBestAttack', () => {
     const members = [
       createWarMember(1, '#222', 'One star', [['#UUU', 1, 99]]),
       createWarMember(2, '#888', 'Low two stars', [['#UUU', 2, 51]]),
-      createWarMember(3, '#999', 'High two stars', [['#UUU', 2, 70], ['#VVV', 3, 100]]),
+      createWarMember(3, '#999', 'High two stars', [
+        ['#UUU', 2, 70],
+        ['#VVV', 3, 100],
+      ]),
     ];
 
-    expect(findBestAttack({ members }, '#UUU').attack).toMatchObject({ stars: 2, destructionPct: 70 });
+    expect(findBestAttack({ members }, '#UUU').attack).toMatchObject({
+      stars: 2,
+      destructionPct: 70,
+    });
   });
 });
 

@@ -11,13 +11,21 @@ const PERMANENT_METEOR_GOLEM_ID = 4000177;
 
 /** A village imported at NOW with a level 40 Archer Queen. */
 function createRecord({ name = 'Main', timer = undefined } = {}) {
-  const record = createVillageRecord({ id: 'village', playerTag: PLAYER_TAG, name, createdAt: NOW });
+  const record = createVillageRecord({
+    id: 'village',
+    playerTag: PLAYER_TAG,
+    name,
+    createdAt: NOW,
+  });
   const state = createTestState({ heroes: [{ data: GAME_IDS.archerQueen, lvl: 40, timer }] });
   return { ...record, state, village: { ...record.village, importUpdatedAt: NOW } };
 }
 
 function applyQueenLevel(record, level: number, fetchedAt = NOW + HOUR_MS) {
-  const profile = createProfile({ units: [{ name: 'Archer Queen', base: 'home', level }], fetchedAt });
+  const profile = createProfile({
+    units: [{ name: 'Archer Queen', base: 'home', level }],
+    fetchedAt,
+  });
   return createProfilePatch(record, profile).state ?? record.state;
 }
 
@@ -44,11 +52,15 @@ describe('createProfilePatch', () => {
   });
 
   it('keeps the levels of an import that is newer than the profile', () => {
-    expect(getLevel(applyQueenLevel(createRecord(), 43, NOW - SECOND_MS), GAME_IDS.archerQueen)).toBe(40);
+    expect(
+      getLevel(applyQueenLevel(createRecord(), 43, NOW - SECOND_MS), GAME_IDS.archerQueen),
+    ).toBe(40);
   });
 
   it('lowers no level a minute after an import, when the profile can lag behind it', () => {
-    expect(getLevel(applyQueenLevel(createRecord(), 39, NOW + 60 * SECOND_MS), GAME_IDS.archerQueen)).toBe(40);
+    expect(
+      getLevel(applyQueenLevel(createRecord(), 39, NOW + 60 * SECOND_MS), GAME_IDS.archerQueen),
+    ).toBe(40);
   });
 
   it('ends a timer whose level the profile shows as reached', () => {
@@ -68,7 +80,10 @@ describe('createProfilePatch', () => {
 
 describe('listChangedUnits', () => {
   it('tells units of the same name apart by base', () => {
-    const units = [{ name: 'Baby Dragon', base: 'home', level: 5 }, { name: 'Baby Dragon', base: 'builder', level: 14 }];
+    const units = [
+      { name: 'Baby Dragon', base: 'home', level: 5 },
+      { name: 'Baby Dragon', base: 'builder', level: 14 },
+    ];
 
     expect(listChangedUnits(createRecord(), createProfile({ units }))).toMatchObject([
       { gameId: HOME_BABY_DRAGON_ID, level: 5 },
@@ -79,7 +94,9 @@ describe('listChangedUnits', () => {
   it('picks the permanent unit over an event unit of the same name', () => {
     const units = [{ name: 'Meteor Golem', base: 'home', level: 2 }];
 
-    expect(listChangedUnits(createRecord(), createProfile({ units }))).toMatchObject([{ gameId: PERMANENT_METEOR_GOLEM_ID }]);
+    expect(listChangedUnits(createRecord(), createProfile({ units }))).toMatchObject([
+      { gameId: PERMANENT_METEOR_GOLEM_ID },
+    ]);
   });
 
   it.each(['Super Barbarian', 'Cannon', 'Unreleased Troop'])('ignores %s', (name) => {

@@ -44,7 +44,10 @@ describe('refreshClan', () => {
   it('sends no second request while one is pending', async () => {
     const { device, store } = await openClanStore();
 
-    await Promise.all([store.dispatch(refreshClan(CLAN, 'war')), store.dispatch(refreshClan(CLAN, 'war'))]);
+    await Promise.all([
+      store.dispatch(refreshClan(CLAN, 'war')),
+      store.dispatch(refreshClan(CLAN, 'war')),
+    ]);
 
     expect(device.requestedResources).toEqual(['war']);
   });
@@ -64,7 +67,11 @@ describe('refreshClan', () => {
 });
 
 describe('refreshStaleClan', () => {
-  it.each([[29, 1], [30, 2], [-3600, 2]])('has sent, %i s after a success, %i requests', async (elapsedSeconds, expectedCount) => {
+  it.each([
+    [29, 1],
+    [30, 2],
+    [-3600, 2],
+  ])('has sent, %i s after a success, %i requests', async (elapsedSeconds, expectedCount) => {
     const { device, store } = await openClanStore();
     await store.dispatch(refreshStaleClan(CLAN, 'war'));
 
@@ -80,7 +87,9 @@ describe('followClanByTag', () => {
     const { store } = await openClanStore();
     await store.dispatch(followClan(CLAN));
 
-    expect(await store.dispatch(followClanByTag(CLAN.tag))).toBe('You already follow Iron Lanterns.');
+    expect(await store.dispatch(followClanByTag(CLAN.tag))).toBe(
+      'You already follow Iron Lanterns.',
+    );
   });
 
   it('refuses a 21st clan', async () => {
@@ -89,6 +98,8 @@ describe('followClanByTag', () => {
       await store.dispatch(followClan({ tag: `#CCC${index}`, name: `Clan ${index}` }));
     }
 
-    expect(await store.dispatch(followClanByTag(CLAN.tag))).toBe('You can follow 20 clans. Unfollow one first.');
+    expect(await store.dispatch(followClanByTag(CLAN.tag))).toBe(
+      'You can follow 20 clans. Unfollow one first.',
+    );
   });
 });

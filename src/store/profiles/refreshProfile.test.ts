@@ -15,7 +15,10 @@ const PROFILE = createProfile({
 });
 
 async function openProfileStore(profile: unknown = PROFILE) {
-  return openTestStore({ device: await createGameDevice({ profile }), villages: { Main: createExportText() } });
+  return openTestStore({
+    device: await createGameDevice({ profile }),
+    villages: { Main: createExportText() },
+  });
 }
 
 describe('refreshProfile', () => {
@@ -35,13 +38,17 @@ describe('refreshProfile', () => {
   });
 
   it('says what changed', async () => {
-    const { device, store, villageId } = await openProfileStore(createProfile({ achievements: [createAchievement({ stars: 0 })] }));
+    const { device, store, villageId } = await openProfileStore(
+      createProfile({ achievements: [createAchievement({ stars: 0 })] }),
+    );
     await store.dispatch(refreshProfile(villageId));
     device.replies.profile = PROFILE;
 
     await store.dispatch(refreshProfile(villageId));
 
-    expect(store.getState().notice.current.message).toBe('Profile refreshed: 1 unit updated, 1 new star');
+    expect(store.getState().notice.current.message).toBe(
+      'Profile refreshed: 1 unit updated, 1 new star',
+    );
   });
 
   it.each([
@@ -57,7 +64,10 @@ describe('refreshProfile', () => {
 
     await store.dispatch(refreshProfile(villageId));
 
-    expect(store.getState().notice.current).toEqual({ message: expect.stringContaining(expectedText), isError: true });
+    expect(store.getState().notice.current).toEqual({
+      message: expect.stringContaining(expectedText),
+      isError: true,
+    });
   });
 
   it('changes nothing when the request fails', async () => {
@@ -79,7 +89,10 @@ describe('refreshProfile', () => {
     expect(await dumpDatabase(device.connection)).toEqual(expectedTables);
   });
 
-  it.each([['success', PROFILE], ['failure', NETWORK_ERROR]])('shows no notice for a silent %s', async (_outcome, reply) => {
+  it.each([
+    ['success', PROFILE],
+    ['failure', NETWORK_ERROR],
+  ])('shows no notice for a silent %s', async (_outcome, reply) => {
     const { store, villageId } = await openProfileStore(reply);
     store.dispatch(noticeDismissed());
 
@@ -90,7 +103,9 @@ describe('refreshProfile', () => {
 
   it('does not bring back a village that was deleted during the request', async () => {
     let sendReply;
-    const { device, store, villageId } = await openProfileStore(new Promise((resolve) => (sendReply = resolve)));
+    const { device, store, villageId } = await openProfileStore(
+      new Promise((resolve) => (sendReply = resolve)),
+    );
     const refresh = store.dispatch(refreshProfile(villageId));
     await store.dispatch(deleteVillage(villageId));
 

@@ -68,7 +68,7 @@ export function AchievementsScreen({
   const [view, setView] = useState(params.view ?? 'pending');
   const query = useAchievements(village);
   const isOnline = useIsOnline();
-  const hasAchievements = query.status === 'ready' && query.history.achievements.length > 0;
+  const hasAchievements = query.status === 'ready' && query.data.achievements.length > 0;
   return (
     <Screen
       isScrollable={!hasAchievements}
@@ -93,7 +93,7 @@ export function AchievementsScreen({
       }
     >
       {hasAchievements ? (
-        <AchievementLists key={view} village={village} history={query.history} view={view} />
+        <AchievementLists key={view} village={village} history={query.data} view={view} />
       ) : (
         <Placeholder villageId={village.id} query={query} />
       )}

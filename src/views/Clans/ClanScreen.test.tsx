@@ -14,7 +14,9 @@ async function openClanView(view: string, setup = {}) {
 }
 
 function listShownNames() {
-  return screen.getAllByText(/^(Kestrel|Northwatch|Umber|Vesper)$/).map(({ props }) => props.children);
+  return screen
+    .getAllByText(/^(Kestrel|Northwatch|Umber|Vesper)$/)
+    .map(({ props }) => props.children);
 }
 
 describe('the Clan view', () => {
@@ -78,7 +80,11 @@ describe('the War view', () => {
 
     await pressButton(/Kestrel/);
 
-    expect(within(screen.getByLabelText('Kestrel')).getAllByText(/%$/).map(({ props }) => props.children)).toEqual(['100%', '77%', '55%']);
+    expect(
+      within(screen.getByLabelText('Kestrel'))
+        .getAllByText(/%$/)
+        .map(({ props }) => props.children),
+    ).toEqual(['100%', '77%', '55%']);
   });
 
   it('refreshes when pulled', async () => {
@@ -111,7 +117,9 @@ describe('the League view', () => {
   it('shows the standings', async () => {
     await openClanView('League');
 
-    expect(screen.getByLabelText(/^1st, Iron Lanterns, 15 stars, 177% destruction/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^1st, Iron Lanterns, 15 stars, 177% destruction/),
+    ).toBeOnTheScreen();
   });
 
   it('tells a bye from an unscheduled round', async () => {
@@ -131,7 +139,9 @@ describe('the League view', () => {
   });
 
   it('explains that the clan is not in a league', async () => {
-    await openClanView('League', { replies: { league: { status: 'notInLeague', fetchedAt: NOW } } });
+    await openClanView('League', {
+      replies: { league: { status: 'notInLeague', fetchedAt: NOW } },
+    });
 
     expect(screen.getByRole('heading', { name: 'Not in a league right now' })).toBeOnTheScreen();
   });

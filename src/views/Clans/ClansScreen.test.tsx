@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { CLAN, createProfile, createWarReport } from '../../../test/gameData';
 import { createErrorReply, NETWORK_ERROR, PENDING_REPLY } from '../../../test/gameDevice';
 import { renderGameApp } from '../../../test/gameScreens';
-import { flushPromises, openTab, pressButton, returnToApp, typeText } from '../../../test/renderApp';
+import {
+  flushPromises,
+  openTab,
+  pressButton,
+  returnToApp,
+  typeText,
+} from '../../../test/renderApp';
 import { HOUR_MS, NOW } from '../../../test/villages';
 
 const CLAN_CACHE = { war: { ...createWarReport(), fetchedAt: NOW - 25 * 60_000 } };
@@ -44,7 +50,11 @@ describe('ClansScreen', () => {
   });
 
   it('refreshes when the connection returns', async () => {
-    const device = await openClans({ clanCache: CLAN_CACHE, replies: { war: WON_WAR }, isOnline: false });
+    const device = await openClans({
+      clanCache: CLAN_CACHE,
+      replies: { war: WON_WAR },
+      isOnline: false,
+    });
 
     act(() => device.isOnline.setValue(true));
     await flushPromises();
@@ -83,7 +93,10 @@ describe('ClansScreen', () => {
 });
 
 describe('following a clan', () => {
-  it.each([' 2gq8 rylc', 'https://link.clashofclans.com/en?action=OpenClanProfile&tag=%232GQ8RYLC'])('accepts %j', async (text) => {
+  it.each([
+    ' 2gq8 rylc',
+    'https://link.clashofclans.com/en?action=OpenClanProfile&tag=%232GQ8RYLC',
+  ])('accepts %j', async (text) => {
     await openClans();
 
     await submitClanTag(text);
@@ -108,7 +121,9 @@ describe('following a clan', () => {
 
     await pressButton('Follow Iron Lanterns');
 
-    expect(screen.getByRole('button', { name: 'Iron Lanterns' })).toHaveTextContent(/War not loaded yet/);
+    expect(screen.getByRole('button', { name: 'Iron Lanterns' })).toHaveTextContent(
+      /War not loaded yet/,
+    );
   });
 
   it('ends with the star button on the clan', async () => {
