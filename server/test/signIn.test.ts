@@ -126,32 +126,41 @@ describe('POST /auth/verify', () => {
     });
   });
 
-  it.each([
-    { elapsedMs: 10 * MINUTE_MS - 1, expectedCode: undefined },
-    { elapsedMs: 10 * MINUTE_MS, expectedCode: 'codeExpired' },
-  ])('has the error $expectedCode after $elapsedMs ms', async ({ elapsedMs, expectedCode }) => {
+  it('accepts a code just before it expires', async () => {
     const server = await startTestServer();
     const code = await server.receiveCode();
 
-    server.advanceClock(elapsedMs);
+    server.advanceClock(10 * MINUTE_MS - 1);
 
-    expect((await server.verifyCode(code)).error?.code).toBe(expectedCode);
+    expect((await server.verifyCode(code)).status).toBe(200);
   });
 
-  it.each([
-    { failureCount: 4, expectedCode: undefined },
-    { failureCount: 5, expectedCode: 'codeExhausted' },
-  ])(
-    'has the error $expectedCode after $failureCount failures',
-    async ({ failureCount, expectedCode }) => {
-      const server = await startTestServer();
-      const code = await server.receiveCode();
+  it('refuses a code after 10 minutes', async () => {
+    const server = await startTestServer();
+    const code = await server.receiveCode();
 
-      await runConcurrently(failureCount, () => server.verifyCode(getIncorrectCode(code)));
+    server.advanceClock(10 * MINUTE_MS);
 
-      expect((await server.verifyCode(code)).error?.code).toBe(expectedCode);
-    },
-  );
+    expect((await server.verifyCode(code)).error.code).toBe('codeExpired');
+  });
+
+  it('accepts the code after 4 failed attempts', async () => {
+    const server = await startTestServer();
+    const code = await server.receiveCode();
+
+    await runConcurrently(4, () => server.verifyCode(getIncorrectCode(code)));
+
+    expect((await server.verifyCode(code)).status).toBe(200);
+  });
+
+  it('refuses the code after 5 failed attempts', async () => {
+    const server = await startTestServer();
+    const code = await server.receiveCode();
+
+    await runConcurrently(5, () => server.verifyCode(getIncorrectCode(code)));
+
+    expect((await server.verifyCode(code)).error.code).toBe('codeExhausted');
+  });
 
   it('compares only 5 of 30 concurrent attempts', async () => {
     const server = await startTestServer();

@@ -12,6 +12,7 @@ import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../Common/AppText';
+import { Banner } from '../Common/Banner';
 import { Card } from '../Common/Card';
 import { Glyph } from '../Common/Glyph';
 import { Pill } from '../Common/Pill';
@@ -66,6 +67,9 @@ export function ClanCard({ clan }: { clan: Clan }): ReactElement {
   const navigation = useNavigation();
   const { tag, name } = clan;
   const { details, war: report } = getClanCache(clan);
+  const isMissing = useAppSelector(
+    (state) => selectClanRequest(state, tag, 'war')?.failure === 'notFound',
+  );
   const { glyph } = getClanCrest(tag);
   return (
     <Touchable onPress={() => navigation.navigate('Clan', { tag, name })}>
@@ -95,6 +99,7 @@ export function ClanCard({ clan }: { clan: Clan }): ReactElement {
             )}
           </View>
         )}
+        {isMissing && <Banner tone="warning">The game no longer lists this clan.</Banner>}
       </Card>
     </Touchable>
   );

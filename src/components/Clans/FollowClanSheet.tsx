@@ -36,7 +36,7 @@ export function FollowClanSheet({ onClose }: { onClose: () => void }): ReactElem
       <TextField
         isInSheet
         label="Clan tag"
-        placeholder="#2GQ8RYLC"
+        placeholder="#2GQ8R2YP"
         hint="It is under the clan’s name in the game. A clan link works too."
         value={text}
         error={error}

@@ -43,7 +43,7 @@ function WarRoundRow({ round, war }: { round: number; war: War }): ReactElement 
         <TickingText
           variant="captionStrong"
           color={color}
-          getText={(now) => describeWarStatus(war, now)}
+          getText={(now) => describeWarStatus(war, now, 1)}
         />
       </View>
       {war.state !== 'preparation' && <WarScore war={war} variant="number" />}

@@ -3,7 +3,7 @@ import { createLeagueReport, createWarReport } from '../../../test/gameData';
 import { createErrorReply, NETWORK_ERROR, PENDING_REPLY } from '../../../test/gameDevice';
 import { pullToRefresh, renderGameApp } from '../../../test/gameScreens';
 import { openTab, pressButton, pressControl } from '../../../test/renderApp';
-import { NOW } from '../../../test/villages';
+import { HOUR_MS, NOW } from '../../../test/villages';
 
 async function openClanView(view: string, setup = {}) {
   const device = await renderGameApp({ clanCache: {}, ...setup });
@@ -85,6 +85,15 @@ describe('the War view', () => {
         .getAllByText(/%$/)
         .map(({ props }) => props.children),
     ).toEqual(['100%', '77%', '55%']);
+  });
+
+  it('shows the lineup and no score on a preparation day', async () => {
+    await openClanView('War', {
+      replies: { war: createWarReport({ state: 'preparation', startsAt: NOW + HOUR_MS }) },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Lineup' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/stars to/)).toBeNull();
   });
 
   it('refreshes when pulled', async () => {

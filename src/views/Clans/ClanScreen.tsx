@@ -37,7 +37,7 @@ function ClanContent({ tag, resource, cache, clanRefresh }: ClanContentProps): R
       );
     case 'war':
       return war?.status === 'inWar' ? (
-        <WarView war={war.war} refreshControl={refreshControl} />
+        <WarView key={war.war.opponent.tag} war={war.war} refreshControl={refreshControl} />
       ) : (
         <ClanPlaceholder status={war?.status} clanRefresh={clanRefresh} />
       );

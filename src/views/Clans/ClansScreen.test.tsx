@@ -49,6 +49,17 @@ describe('ClansScreen', () => {
     expect(screen.getByText(`${expectedTitle}. Last updated 25m ago.`)).toBeOnTheScreen();
   });
 
+  it('marks the clan that the game no longer lists', async () => {
+    await openClans({
+      clanCache: CLAN_CACHE,
+      replies: { war: createErrorReply(404, 'tagNotFound') },
+    });
+
+    expect(screen.getByRole('button', { name: 'Iron Lanterns' })).toHaveTextContent(
+      /no longer lists/,
+    );
+  });
+
   it('refreshes when the connection returns', async () => {
     const device = await openClans({
       clanCache: CLAN_CACHE,
