@@ -7,6 +7,7 @@ import {
   readBackupData,
 } from '../../storage/backup/backupRepository';
 import { formatCount } from '../../utils/formatNumber';
+import { hasErrorCode } from '../account/failureMessages';
 import { sendSessionRequest } from '../account/sessionRequest';
 import { commitChange } from '../commitChange';
 import { noticeShown } from '../noticeSlice';
@@ -40,7 +41,9 @@ function uploadBackup(previous: UploadAttempt | null): AppThunk<Promise<void>> {
       ),
     );
     if (!result.ok) {
-      dispatch(uploadFailed({ backupId, changeCount, failure: result.failure }));
+      if (!hasErrorCode(result.failure, 'unauthorized')) {
+        dispatch(uploadFailed({ backupId, changeCount, failure: result.failure }));
+      }
       return;
     }
     dispatch(uploadAcknowledged(result.data));

@@ -9,6 +9,8 @@ import { dumpDatabase } from '../../../test/sqlJsConnection';
 import { openTestStore } from '../../../test/testDevice';
 import { createExportText, DAY_MS, NOW, parseExportText } from '../../../test/villages';
 import { parseArmyLink } from '../../domain/army/parseArmyLink';
+import { achievementLogTable } from '../../storage/tables/profileTables';
+import { upsertVillageRows } from '../../storage/villageRows';
 import { startTrial } from '../account/planThunks';
 import { raiseArmyPriorities, saveArmy } from '../armies/armyThunks';
 import { applyImport } from '../villages/importThunks';
@@ -43,6 +45,9 @@ describe('restoreBackup', () => {
     await restoreLatestBackup(store, device);
 
     expect(await dumpDatabase(device.connection)).toEqual(expectedTables);
+    expect(Object.keys(expectedTables).filter((name) => expectedTables[name].length === 0)).toEqual(
+      [],
+    );
   });
 
   it('replaces the village with the same tag and keeps its id', async () => {
@@ -84,6 +89,19 @@ describe('restoreBackup', () => {
 
     const { dailyProgress } = await dumpDatabase(device.connection);
     expect(dailyProgress.map(({ date }) => date).sort()).toEqual(['2027-01-08', '2027-01-09']);
+  });
+
+  it('keeps an achievement star that was logged after the backup', async () => {
+    const { store, device, villageId } = await openSecondDevice(
+      createVillageExports(1),
+      createVillageExports(1),
+    );
+    const entry = { key: 'gold-grab', name: 'Gold Grab', starNumber: 2, seenAt: NOW };
+    await upsertVillageRows(device.connection, achievementLogTable, villageId, [entry]);
+
+    await restoreLatestBackup(store, device);
+
+    expect((await dumpDatabase(device.connection)).achievementLog).toMatchObject([entry]);
   });
 
   it('keeps a local village that the backup lacks', async () => {
