@@ -18,23 +18,19 @@ function TotalCard({ total, isExact }: { total: CurrencyTotal; isExact: boolean 
   return (
     <Card
       gradient={[applyOpacity(color, 0.18), applyOpacity(color, 0.02)]}
-      style={isExact ? layout.row : styles.column}
+      style={isExact ? styles.row : styles.column}
     >
       <View>
         <CurrencyIcon currency={currency} size={28} />
       </View>
-      <AppText
-        variant="title"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isExact && layout.fill}
-      >
-        {formatAmount(cost)}
-      </AppText>
-      <View style={isExact ? styles.trailing : layout.centered}>
-        <AppText variant="caption">{CURRENCY_LABELS[currency]}</AppText>
-        {cost < undiscountedCost && <UndiscountedCost amount={formatAmount(undiscountedCost)} />}
+      <View style={isExact ? layout.fill : layout.centered}>
+        <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          {formatAmount(cost)}
+        </AppText>
+        <View style={isExact ? layout.wrapRow : layout.centered}>
+          <AppText variant="caption">{CURRENCY_LABELS[currency]}</AppText>
+          {cost < undiscountedCost && <UndiscountedCost amount={formatAmount(undiscountedCost)} />}
+        </View>
       </View>
     </Card>
   );
@@ -62,5 +58,5 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }): ReactEl
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 12 },
-  trailing: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
 });

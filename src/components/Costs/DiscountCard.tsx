@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { catalog } from '../../domain/catalog/catalog';
 import type { PlanningContext } from '../../domain/planner/planningContext';
@@ -20,17 +20,23 @@ interface DiscountCardProps {
   context: PlanningContext;
 }
 
-export function DiscountCard({
-  villageId,
-  context: { settings, now },
-}: DiscountCardProps): ReactElement {
+export function DiscountCard({ villageId, context }: DiscountCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const isReadOnly = useIsReadOnly(villageId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { now } = context;
+  // The controls change before the write ends, so that each of several quick taps counts.
+  const [settings, showChanges] = useOptimistic(
+    context.settings,
+    (current, changes: Partial<Settings>) => ({ ...current, ...changes }),
+  );
   const optionsAction = { label: 'Event options', onPress: () => setIsSheetOpen(true) };
 
   function changeSettings(changes: Partial<Settings>): void {
-    void dispatch(updateSettings(villageId, changes));
+    startTransition(async () => {
+      showChanges(changes);
+      await dispatch(updateSettings(villageId, changes));
+    });
   }
 
   return (

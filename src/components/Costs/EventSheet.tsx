@@ -29,11 +29,7 @@ export function EventSheet({
   }
 
   return (
-    <Sheet
-      title="Event options"
-      subtitle="The planner and schedule use these too"
-      onClose={onClose}
-    >
+    <Sheet title="Event options" subtitle="Also used by the planner" onClose={onClose}>
       <ListCard>
         <EventRow {...event} />
         <ListRow

@@ -41,7 +41,7 @@ function TimeResult({ context: { state, now }, boostKey, count }: PotionResultPr
   }
   return (
     <>
-      <AppText variant="number" color={colors.success}>
+      <AppText variant="title" color={colors.success}>
         {formatDuration(sumBy(savedSeconds, (seconds) => seconds))} saved
       </AppText>
       <AppText variant="secondary">{describeSavings(savedSeconds)}</AppText>

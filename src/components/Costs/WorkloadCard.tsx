@@ -43,7 +43,7 @@ export function WorkloadCard({ workloads }: { workloads: Workload[] }): ReactEle
           />
         </View>
       ))}
-      <AppText variant="caption">At best, with today’s discounts and nobody idle.</AppText>
+      <AppText variant="caption">With today’s discounts and nobody idle.</AppText>
     </Card>
   );
 }

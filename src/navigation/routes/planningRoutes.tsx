@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { CostsScreen, type CostsParams } from '../../views/Costs/CostsScreen';
+import { CostsScreen } from '../../views/Costs/CostsScreen';
 import { TabStack } from '../navigators';
 import { withVillage, type VillageParams } from '../withVillage';
 
 export type PlanningParamList = {
-  Costs: CostsParams;
+  Costs: VillageParams;
 };
 
 const CostsRoute = withVillage(CostsScreen);

@@ -12,15 +12,13 @@ import { BASE_LABELS } from '../../domain/catalog/labels';
 import { BASES, type Base } from '../../domain/catalog/types';
 import { getHallLevel } from '../../domain/village/structures';
 import { usePlanningContext } from '../../hooks/usePlanningContext';
-import type { VillageParams, VillageScreenProps } from '../../navigation/withVillage';
+import type { VillageScreenProps } from '../../navigation/withVillage';
 
-export type CostsParams = VillageParams & { base?: Base };
-
-export function CostsScreen({ record, params }: VillageScreenProps<CostsParams>): ReactElement {
+export function CostsScreen({ record, params }: VillageScreenProps): ReactElement {
   const { villageId } = params;
   const navigation = useNavigation();
   const context = usePlanningContext(record);
-  const [base, setBase] = useState(params.base ?? 'home');
+  const [base, setBase] = useState<Base>('home');
   const hasBase = getHallLevel(context.state, base) > 0;
   return (
     <Screen
