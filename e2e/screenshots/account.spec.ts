@@ -37,6 +37,14 @@ test('sign-in and account', async ({ page }) => {
   await captureScreen(page, 'account');
   await pressButton(page, /^Backups/);
   await captureScreen(page, 'backups-empty');
+
+  await page.route(/\/backups/, () => undefined);
+  await page.reload();
+  await openTab(page, 'More');
+  await pressButton(page, /^Restore a backup/);
+  await captureScreen(page, 'backups-loading');
+  await page.getByText('Your backups did not load').waitFor();
+  await captureScreen(page, 'backups-timeout');
 });
 
 test('plans and support', async ({ page }) => {
@@ -86,6 +94,9 @@ test('backups', async ({ page }) => {
   await pressButton(page, /^Delete backup of/);
   await captureScreen(page, 'backups-delete');
   await pressButton(page, 'Cancel');
+  await pressButton(page, /^Restore backup of/);
+  await captureScreen(page, 'restore-replace');
+  await pressButton(page, 'Back');
   await toggleDevSwitch(page, 'Go offline');
   await captureScreen(page, 'backups-offline');
   await pressButton(page, /^Restore backup of/);

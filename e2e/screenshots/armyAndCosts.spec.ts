@@ -1,3 +1,4 @@
+import { GAME_IDS } from '../../src/domain/catalog/gameIds';
 import {
   copyText,
   loadSampleVillages,
@@ -66,6 +67,28 @@ test('costs', async ({ page }) => {
   await pressButton(page, 'Close');
   await page.getByRole('tab', { name: 'Builder Base' }).last().click();
   await captureScreen(page, 'costs-builder-base');
+});
+
+test('a new village', async ({ page }) => {
+  const buildings = [
+    { data: GAME_IDS.townHall, lvl: 3 },
+    { data: GAME_IDS.buildersHut, lvl: 1, cnt: 2 },
+  ];
+  await pressButton(page, 'Continue as guest');
+  await copyText(
+    page,
+    JSON.stringify({ tag: '#2PQ8LYV90', timestamp: Math.floor(Date.now() / 1000), buildings }),
+  );
+  await pressButton(page, 'Paste export');
+  await pressButton(page, 'Add village');
+  await openVillage(page, 'Village YV90');
+  await pressButton(page, 'Costs');
+  await page.getByRole('tab', { name: 'Builder Base' }).last().click();
+  await captureScreen(page, 'costs-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Army');
+  await pasteLink(page, `${LINK_PREFIX}h0u10x8s3x2`);
+  await captureScreen(page, 'army-locked');
 });
 
 test('read-only armies and costs', async ({ page }) => {

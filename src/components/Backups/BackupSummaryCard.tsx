@@ -39,7 +39,7 @@ export function BackupSummaryCard({ entry, children }: BackupSummaryCardProps): 
           style={styles.shields}
         >
           {villages.slice(0, MAX_SHIELD_COUNT).map(({ townHall }, index) => (
-            <HallShield key={index} townHall={townHall} size={30} />
+            <HallShield key={index} townHall={townHall} size={26} />
           ))}
           {villages.length > MAX_SHIELD_COUNT && (
             <AppText variant="secondary">+{villages.length - MAX_SHIELD_COUNT}</AppText>
@@ -53,5 +53,5 @@ export function BackupSummaryCard({ entry, children }: BackupSummaryCardProps): 
 
 const styles = StyleSheet.create({
   footer: { justifyContent: 'flex-end' },
-  shields: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  shields: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

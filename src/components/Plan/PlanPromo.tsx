@@ -56,7 +56,7 @@ export function PlanPromo(): ReactElement | null {
     <PromoCard
       variant="premium"
       title={`Room for ${VILLAGE_LIMITS.trial} villages`}
-      message={`Try Premium for ${TRIAL_DAY_COUNT} days.\nNo card needed.`}
+      message={`Try Premium for ${TRIAL_DAY_COUNT} days. No\u00A0card needed.`}
     >
       <AppButton
         isCompact

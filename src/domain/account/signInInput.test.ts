@@ -29,7 +29,8 @@ describe('extractCode', () => {
     ['full-width digits', '０４２５１７', '', '042517'],
     ['Arabic digits', '٠٤٢٥١٧', '', '042517'],
     ['a code pasted after a wrong one', '111111042517', '111111', '042517'],
-    ['a seventh digit', '0425179', '042517', '042517'],
+    ['a digit typed after a wrong code', '1111110', '111111', '0'],
+    ['a pasted code that starts like the typed digits', '042517', '04', '042517'],
     ['a deleted digit', '04251', '042517', '04251'],
   ])('reads %s', (_variant, input, previousCode, expectedCode) => {
     expect(extractCode(input, previousCode)).toBe(expectedCode);

@@ -34,11 +34,12 @@ export function parseEmail(input: string): EmailResult {
     : { ok: false, message: 'Enter a full email address, such as chief@example.com.' };
 }
 
-/** Returns the digits typed so far. A whole code that is pasted after `previousCode` replaces it. */
+/** Returns the digits typed so far. A pasted code, or input after a complete code, starts over. */
 export function extractCode(input: string, previousCode: string): string {
   const text = normalizeText(input).replace(EASTERN_ARABIC_DIGITS, (digit) =>
     String(digit.charCodeAt(0) % 16),
   );
   const addedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
-  return (COMPLETE_CODE.exec(addedText)?.[0] ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+  const typedText = previousCode.length === CODE_LENGTH ? addedText : text;
+  return (COMPLETE_CODE.exec(addedText)?.[0] ?? typedText).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }

@@ -42,7 +42,11 @@ export function ArmiesScreen({ record: { village, armies } }: VillageScreenProps
           <EmptyState
             glyph={swordsEmblem}
             title="Upgrade what you use"
-            message="Paste an army link from the game or a chat to see its units and research them first."
+            message={
+              isReadOnly
+                ? 'Make this village active to import an army link.'
+                : 'Paste an army link from the game or a chat to see its units and research them first.'
+            }
           />
         }
       />

@@ -53,6 +53,7 @@ export function ArmyScreen({ record, params }: VillageScreenProps<ArmyParams>): 
   const hasRaises = listWeightRaises(army, context).length > 0;
   return (
     <Screen
+      key={tab}
       header={
         <StackHeader title={army.name}>
           {!isReadOnly && <ArmyActions villageId={villageId} army={army} />}

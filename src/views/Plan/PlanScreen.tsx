@@ -41,7 +41,7 @@ export function PlanScreen(): ReactElement {
       {tier === 'premium' && entitlement && (
         <PromoCard
           variant="premium"
-          title="You have Premium"
+          title="Premium is on"
           message={`Paid until ${formatFullDate(entitlement.expiresAt)}. Manage it in your app store.`}
         />
       )}
