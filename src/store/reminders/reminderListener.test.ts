@@ -147,6 +147,17 @@ describe('startReminderListener', () => {
     expect(notifications.scheduleNotification).not.toHaveBeenCalled();
   });
 
+  it('schedules everything again after a time-zone change', async () => {
+    const { notifications, runAndSync } = await startListening();
+    jest.spyOn(notifications, 'scheduleNotification');
+    const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+
+    await runAndSync(checkPermission({ canPrompt: false }));
+    offsetSpy.mockRestore();
+
+    expect(notifications.scheduleNotification).toHaveBeenCalledTimes(2);
+  });
+
   it('replans only the village that changed', async () => {
     const { villageId, runAndSync } = await startListening();
 
