@@ -6,6 +6,7 @@ import {
   pressButton,
   runDevAction,
   test,
+  toggleDevSwitch,
 } from '../support/app';
 import { captureScreen, scrollContent } from '../support/screenshots';
 
@@ -75,12 +76,15 @@ test('a new village', async ({ page }) => {
     { data: GAME_IDS.buildersHut, lvl: 1, cnt: 2 },
   ];
   await pressButton(page, 'Continue as guest');
+  // Offline, no profile supplies unit levels.
+  await toggleDevSwitch(page, 'Go offline');
   await copyText(
     page,
     JSON.stringify({ tag: '#2PQ8LYV90', timestamp: Math.floor(Date.now() / 1000), buildings }),
   );
   await pressButton(page, 'Paste export');
   await pressButton(page, 'Add village');
+  await pressButton(page, 'Dismiss message');
   await openVillage(page, 'Village YV90');
   await pressButton(page, 'Costs');
   await page.getByRole('tab', { name: 'Builder Base' }).last().click();
