@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { runBehindRowLock } from './support/rowLocks.js';
 import {
   countStatus,
   createBackup,
@@ -26,7 +27,7 @@ describe('POST /backups', () => {
     const player = await signInPlayer();
     const clients = [player, (await startInstance()).useToken(player.token)];
 
-    const responses = await runConcurrently(12, (index) =>
+    const responses = await runBehindRowLock({ tableName: 'accounts', requestCount: 12 }, (index) =>
       clients[index % 2].post('/backups', createBackup()),
     );
 

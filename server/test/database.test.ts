@@ -5,7 +5,8 @@ import { runMigrations } from '../dev/localDatabase.js';
 import { deleteExpiredRows } from '../src/database.js';
 import { Prisma } from '../src/generated/prisma/client.js';
 import { getListeningPort } from '../src/http/listen.js';
-import { createBackup, DAY_MS, NOW, startInstance, startTestServer } from './support/testServer.js';
+import { runBehindRowLock } from './support/rowLocks.js';
+import { createBackup, DAY_MS, NOW, startTestServer } from './support/testServer.js';
 
 /** A loopback proxy to PostgreSQL. `stop` drops every connection, as a restart does. */
 async function startDatabaseProxy() {
@@ -102,16 +103,9 @@ describe('a PostgreSQL outage', () => {
   it('leaves an upload that it interrupts in mid-transaction safe to retry', async () => {
     const proxy = await startDatabaseProxy();
     const player = await (await startTestServer({ DATABASE_URL: proxy.url })).signIn();
-    const { prisma } = await startInstance();
-    const countBlockedQueries = () =>
-      prisma.$executeRaw`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await prisma.$transaction(async (transaction) => {
-      await transaction.$executeRaw`SELECT FROM accounts FOR UPDATE`;
-      const interruptedUpload = player.post('/backups', createBackup());
-      await expect.poll(countBlockedQueries, { timeout: 30_000 }).toBe(1);
-      proxy.stop();
-      await interruptedUpload;
-    });
+    await runBehindRowLock({ tableName: 'accounts', requestCount: 1, onBlocked: proxy.stop }, () =>
+      player.post('/backups', createBackup()),
+    );
 
     await proxy.start();
 

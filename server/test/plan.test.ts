@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  countStatus,
-  DAY_MS,
-  NOW,
-  runConcurrently,
-  startInstance,
-  startTestServer,
-} from './support/testServer.js';
+import { runBehindRowLock } from './support/rowLocks.js';
+import { countStatus, DAY_MS, NOW, startInstance, startTestServer } from './support/testServer.js';
 
 const TRIAL_ENDS_AT = NOW + 14 * DAY_MS;
 
@@ -75,8 +69,10 @@ describe('POST /plan/trial', () => {
     const player = await (await startTestServer()).signIn();
     const clients = [player, (await startInstance()).useToken(player.token)];
 
-    const responses = await runConcurrently(20, (index) => clients[index % 2].post('/plan/trial'));
+    const responses = await runBehindRowLock({ tableName: 'accounts', requestCount: 10 }, (index) =>
+      clients[index % 2].post('/plan/trial'),
+    );
 
-    expect([countStatus(responses, 200), countStatus(responses, 409)]).toEqual([1, 19]);
+    expect([countStatus(responses, 200), countStatus(responses, 409)]).toEqual([1, 9]);
   });
 });

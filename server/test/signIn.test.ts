@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runBehindRowLock } from './support/rowLocks.js';
 import {
   countStatus,
   EMAIL,
@@ -183,7 +184,10 @@ describe('POST /auth/verify', () => {
     const servers = [await startTestServer(), await startInstance()];
     const code = await servers[0].receiveCode();
 
-    const responses = await runConcurrently(10, (index) => servers[index % 2].verifyCode(code));
+    const responses = await runBehindRowLock(
+      { tableName: 'sign_in_codes', requestCount: 4 },
+      (index) => servers[index % 2].verifyCode(code),
+    );
 
     expect(countStatus(responses, 200)).toBe(1);
   });
