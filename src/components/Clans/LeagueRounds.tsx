@@ -39,14 +39,18 @@ function WarRoundRow({ round, war }: { round: number; war: War }): ReactElement 
       <RoundNumber round={round} />
       <ClanCrest tag={war.opponent.tag} size={CREST_SIZE} />
       <View style={layout.fill}>
-        <AppText variant="label">{war.opponent.name}</AppText>
+        <View style={layout.row}>
+          <AppText variant="label" style={layout.fill}>
+            {war.opponent.name}
+          </AppText>
+          {war.state !== 'preparation' && <WarScore war={war} variant="number" />}
+        </View>
         <TickingText
           variant="captionStrong"
           color={color}
-          getText={(now) => describeWarStatus(war, now, 1)}
+          getText={(now) => describeWarStatus(war, now)}
         />
       </View>
-      {war.state !== 'preparation' && <WarScore war={war} variant="number" />}
       <Icon name="chevron-right" size={18} color={colors.mutedText} />
     </Touchable>
   );

@@ -23,14 +23,14 @@ export function getWarStatus(war: War, now: number): WarStatus {
   return war.result ?? getWarState(war, now);
 }
 
-export function describeWarStatus(war: War, now: number, unitCount = 2): string {
+export function describeWarStatus(war: War, now: number): string {
   const status = getWarStatus(war, now);
   const { label } = WAR_STATUS_STYLES[status];
   switch (status) {
     case 'preparation':
-      return `${label} · ${formatTimeLeft(war.startsAt, now, unitCount)} left`;
+      return `${label} · ${formatTimeLeft(war.startsAt, now)} left`;
     case 'battle':
-      return `${label} · ${formatTimeLeft(war.endsAt, now, unitCount)} left`;
+      return `${label} · ${formatTimeLeft(war.endsAt, now)} left`;
     case 'ended':
       return `${label} · score not final`;
     default:
