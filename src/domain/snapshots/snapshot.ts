@@ -13,6 +13,8 @@ export const snapshotSchema = z.object({
   /** 0 for the empty village before its first import. */
   townHall: levelSchema,
   importUpdatedAt: instantSchema.nullable(),
+  /** The timestamp of the export whose import this snapshot undoes. */
+  nextExportAt: instantSchema.nullable(),
   cloudSynced: z.boolean(),
   /** The village's state at `takenAt`, from `encodeSnapshotBody`. */
   body: z.string(),
@@ -25,12 +27,14 @@ export type SnapshotSummary = z.infer<typeof snapshotSummarySchema>;
 export function createSnapshot(
   record: VillageRecord,
   fields: Pick<Snapshot, 'id' | 'takenAt' | 'reason'>,
+  nextExportAt: number | null = null,
 ): Snapshot {
   const state = resolveState(record.state, fields.takenAt);
   return {
     ...fields,
     townHall: getHallLevel(state, 'home'),
     importUpdatedAt: record.village.importUpdatedAt,
+    nextExportAt,
     cloudSynced: false,
     body: encodeSnapshotBody(state),
   };

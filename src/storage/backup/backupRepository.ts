@@ -3,13 +3,10 @@ import type { Clan } from '../../domain/clans/clan';
 import type { SqlConnection } from '../database';
 import { selectRows, upsertRows } from '../table';
 import { HISTORY_TABLES, snapshotsTable } from '../tables/historyTables';
-import { achievementLogTable, clansTable } from '../tables/profileTables';
+import { clansTable } from '../tables/profileTables';
 import { villagesTable } from '../tables/recordTables';
 import { replaceVillageRows, selectVillageRows, upsertVillageRows } from '../villageRows';
 import { BACKUP_TABLES } from './backupFormat';
-
-/** A restore unites these by primary key. It replaces a village's rows in the other tables. */
-const UNITED_TABLES = [...HISTORY_TABLES, achievementLogTable];
 
 export async function readBackupData(connection: SqlConnection): Promise<BackupData> {
   const villages: BackupVillage[] = [];
@@ -50,7 +47,7 @@ export async function writeBackupVillage(
   await upsertRows(connection, villagesTable, [source.village]);
   await insertMissingSnapshots(connection, source);
   for (const table of BACKUP_TABLES) {
-    const writeRows = UNITED_TABLES.includes(table) ? upsertVillageRows : replaceVillageRows;
+    const writeRows = HISTORY_TABLES.includes(table) ? upsertVillageRows : replaceVillageRows;
     await writeRows(connection, table, source.village.id, source.tables[table.name] ?? []);
   }
 }

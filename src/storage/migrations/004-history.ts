@@ -6,6 +6,7 @@ export const CREATE_HISTORY = `
     reason TEXT NOT NULL,
     townHall INTEGER NOT NULL,
     importUpdatedAt INTEGER,
+    nextExportAt INTEGER,
     cloudSynced INTEGER NOT NULL,
     body TEXT NOT NULL,
     PRIMARY KEY (villageId, id)

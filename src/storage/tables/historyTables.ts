@@ -3,6 +3,7 @@ import { helperShiftSchema } from '../../domain/history/helperShiftLog';
 import { upgradeEntrySchema } from '../../domain/history/upgradeEntry';
 import { snapshotSchema } from '../../domain/snapshots/snapshot';
 import { defineTable, type Table } from '../table';
+import { achievementLogTable } from './profileTables';
 
 export const snapshotsTable = defineTable('snapshots', snapshotSchema);
 export const dailyProgressTable = defineTable('dailyProgress', dailyProgressSchema);
@@ -15,4 +16,5 @@ export const HISTORY_TABLES: Table[] = [
   dailyProgressTable,
   upgradeLogTable,
   helperShiftsTable,
+  achievementLogTable,
 ];

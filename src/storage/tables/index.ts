@@ -1,11 +1,11 @@
 import type { Table } from '../table';
 import { HISTORY_TABLES } from './historyTables';
-import { PROFILE_TABLES } from './profileTables';
+import { achievementsTable } from './profileTables';
 import { RECORD_TABLES } from './recordTables';
 
 /** Every table whose rows belong to one village. */
 export const VILLAGE_TABLES: Table[] = [
   ...Object.values(RECORD_TABLES),
   ...HISTORY_TABLES,
-  ...PROFILE_TABLES,
+  achievementsTable,
 ];

@@ -3,11 +3,8 @@ import {
   achievementSchema,
 } from '../../domain/achievements/achievement';
 import { clanSchema } from '../../domain/clans/clan';
-import { defineTable, type Table } from '../table';
+import { defineTable } from '../table';
 
 export const achievementsTable = defineTable('achievements', achievementSchema);
 export const achievementLogTable = defineTable('achievementLog', achievementLogEntrySchema);
 export const clansTable = defineTable('clans', clanSchema);
-
-/** What a village's profile refreshes have stored. */
-export const PROFILE_TABLES: Table[] = [achievementsTable, achievementLogTable];

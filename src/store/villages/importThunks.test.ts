@@ -128,6 +128,14 @@ describe('applyImport', () => {
 });
 
 describe('undoLastImport', () => {
+  it('refuses instead of using an earlier snapshot when its own was deleted', async () => {
+    const { store, device, villageId } = await openImportedStore();
+    await store.dispatch(applyImport(secondExport));
+    await device.connection.execAsync('DELETE FROM snapshots WHERE townHall > 0');
+
+    expect(await store.dispatch(undoLastImport(villageId))).toBe(false);
+  });
+
   it('returns to the snapshot after a restart', async () => {
     const { store, device, villageId } = await openImportedStore();
     await store.dispatch(applyImport(secondExport));

@@ -22,8 +22,9 @@ export async function saveSnapshot(
   { connection, now, createId }: WriteContext,
   record: VillageRecord,
   reason: Snapshot['reason'],
+  nextExportAt?: number,
 ): Promise<void> {
-  const snapshot = createSnapshot(record, { id: createId(), takenAt: now, reason });
+  const snapshot = createSnapshot(record, { id: createId(), takenAt: now, reason }, nextExportAt);
   await upsertVillageRows(connection, snapshotsTable, record.village.id, [snapshot]);
 }
 
@@ -41,7 +42,7 @@ export function applyImport(
     const record = existing
       ? getWritableRecord(context.state, existing.village.id)
       : await insertVillage(context, playerTag, newName);
-    await saveSnapshot(context, record, 'import');
+    await saveSnapshot(context, record, 'import', exportedAt);
     const actions = await writeVillageEdit(context, record, {
       patch: {
         village: { ...record.village, importUpdatedAt: exportedAt },
@@ -68,8 +69,11 @@ export function applyImport(
 export function undoLastImport(villageId: string): AppThunk<Promise<boolean>> {
   return changeVillage(villageId, async (record, context) => {
     const clause =
-      "WHERE villageId = ? AND reason = 'import' ORDER BY takenAt DESC, rowid DESC LIMIT 1";
-    const [snapshot] = await selectRows(context.connection, snapshotsTable, clause, [villageId]);
+      'WHERE villageId = ? AND nextExportAt = ? ORDER BY takenAt DESC, rowid DESC LIMIT 1';
+    const [snapshot] = await selectRows(context.connection, snapshotsTable, clause, [
+      villageId,
+      record.village.importUpdatedAt,
+    ]);
     if (!snapshot) {
       throw new RefusalError('The snapshot from before that import was deleted.');
     }
