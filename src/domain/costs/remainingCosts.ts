@@ -1,15 +1,11 @@
 import { groupBy, sumBy } from '../../utils/collections';
 import { AREAS, getArea, type Area } from '../catalog/areas';
+import { CURRENCIES_BY_BASE } from '../catalog/currencies';
 import type { Base, Cost, Currency, GameItem, Price } from '../catalog/types';
 import type { PlanningContext } from '../planner/planningContext';
 import { listRemainingChains } from '../planner/remainingUpgrades';
 import { getUpgradeKey, type Upgrade } from '../planner/upgrade';
 import { getEffectivePrice } from './effectivePrice';
-
-const CURRENCIES_BY_BASE: Record<Base, Currency[]> = {
-  home: ['gold', 'elixir', 'darkElixir'],
-  builder: ['builderGold', 'builderElixir'],
-};
 
 /** One upgrade that `count` copies still need, with its discounted price for each. */
 export interface CostStep {

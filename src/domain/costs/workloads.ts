@@ -1,17 +1,12 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sumBy } from '../../utils/collections';
-import type { Base, WorkerType } from '../catalog/types';
+import { WORKER_TYPES, type Base, type WorkerType } from '../catalog/types';
 import type { PlanningContext } from '../planner/planningContext';
 import { listRemainingChains } from '../planner/remainingUpgrades';
 import type { UpgradeChain } from '../planner/upgradeChains';
 import { calculateFinishTime } from '../workers/finishTime';
-import { countWorkers } from '../workers/workers';
+import { countWorkers, getWorkerBase } from '../workers/workers';
 import { getEffectivePrice } from './effectivePrice';
-
-const WORKER_TYPES_BY_BASE: Record<Base, WorkerType[]> = {
-  home: ['builder', 'lab', 'petHouse'],
-  builder: ['builderBaseBuilder', 'starLab'],
-};
 
 export interface Workload {
   workerType: WorkerType;
@@ -69,7 +64,7 @@ function calculateWorkload(context: PlanningContext, base: Base, workerType: Wor
 
 /** Lists the worker types of `base` that have running or remaining work. */
 export function listWorkloads(context: PlanningContext, base: Base): Workload[] {
-  return WORKER_TYPES_BY_BASE[base]
+  return WORKER_TYPES.filter((type) => getWorkerBase(type) === base)
     .map((workerType) => calculateWorkload(context, base, workerType))
     .filter(({ seconds }) => seconds > 0);
 }

@@ -3,15 +3,11 @@ import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { createRange, groupBy, sumBy } from '../../utils/collections';
-import type { Cost, Currency } from '../catalog/types';
+import { CURRENCIES_BY_BASE } from '../catalog/currencies';
+import type { Cost } from '../catalog/types';
 import { getTimerTarget, getUpgradeTarget, type UpgradeTarget } from '../planner/upgradeLabels';
 import { getWorkerBase, type Worker } from '../workers/workers';
 import { listPlannedUpgrades, type Lane, type PlannedUpgrade, type Schedule } from './schedule';
-
-const CURRENCIES_BY_BASE: Record<Schedule['base'], Currency[]> = {
-  home: ['gold', 'elixir', 'darkElixir'],
-  builder: ['builderGold', 'builderElixir'],
-};
 
 export interface WeekEntry {
   target: UpgradeTarget;
