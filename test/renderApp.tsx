@@ -60,7 +60,7 @@ export async function typeText(label: string, text: string) {
 }
 
 export async function toggleSwitch(label: string, value: boolean) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  fireEvent.press(await screen.findByRole('switch', { name: label, checked: !value }));
   await flushPromises();
 }
 

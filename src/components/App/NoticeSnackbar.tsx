@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useServices } from '../../services/ServicesContext';
@@ -10,6 +10,7 @@ import { layout, radii, sizes, spacing } from '../../theme/layout';
 import { textStyles } from '../../theme/typography';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
+import { focusedFooter } from '../Common/ScreenFooter';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -18,6 +19,7 @@ export function NoticeSnackbar(): ReactElement | null {
   const dispatch = useAppDispatch();
   const services = useServices();
   const { current: notice, undo, sequenceNumber } = useAppSelector((state) => state.notice);
+  const footer = useSyncExternalStore(focusedFooter.subscribe, focusedFooter.getValue);
 
   useEffect(() => {
     if (!notice) {
@@ -47,7 +49,7 @@ export function NoticeSnackbar(): ReactElement | null {
       onDismiss={() => dispatch(noticeDismissed())}
       onIconPress={() => dispatch(noticeDismissed())}
       iconAccessibilityLabel="Dismiss message"
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: footer?.offset ?? sizes.tabBar }}
       style={styles.snackbar}
     >
       <View style={layout.row}>
@@ -65,6 +67,5 @@ export function NoticeSnackbar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: sizes.tabBar },
   snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.button },
 });

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { layout, spacing } from '../../theme/layout';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps {
   /** A `TabHeader` or `StackHeader`. */
@@ -56,7 +57,7 @@ export function Screen({
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ScreenFooter hasTabBar={hasTabBar}>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -68,11 +69,5 @@ const styles = StyleSheet.create({
     gap: spacing.cardGap,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.cardGap,
-  },
-  footer: {
-    gap: spacing.cardGap,
-    paddingHorizontal: spacing.screen,
-    paddingTop: 8,
-    paddingBottom: 12,
   },
 });

@@ -1,28 +1,16 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
-import { colors } from '../../theme/colors';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Toggle, type ToggleProps } from './Toggle';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'iconColor' | 'leading'> {
-  title: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  isDisabled?: boolean;
-}
+type SwitchRowProps = Pick<ListRowProps, 'subtitle' | 'icon' | 'iconColor' | 'leading'> &
+  Omit<ToggleProps, 'label'> & { title: string };
 
 export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps): ReactElement {
   return (
     <ListRow
       {...row}
       trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          color={colors.accent}
-          hitSlop={12}
-        />
+        <Toggle label={row.title} value={value} onChange={onChange} isDisabled={isDisabled} />
       }
     />
   );

@@ -1,7 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { listSessions, MAX_SESSION_COUNT, parseSessionTime } from '../../domain/reminders/reminder';
 import type { VillageRecord } from '../../domain/village/villageRecord';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
@@ -11,19 +10,20 @@ import { deleteReminder, saveReminder } from '../../store/reminders/reminderThun
 import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { formatClockTime } from '../../utils/formatTime';
+import { createTimeOfDay } from '../../utils/timeOfDay';
 import { AppText } from '../Common/AppText';
 import { ListCard } from '../Common/ListCard';
 import { ListRow } from '../Common/ListRow';
 import { RoundButton } from '../Common/RoundButton';
 import { SectionHeader } from '../Common/SectionHeader';
+import { Toggle } from '../Common/Toggle';
 import { Touchable } from '../Common/Touchable';
 
 const DEFAULT_TIME = '19:00';
 
-/** Uses a fixed date, so that a daylight-saving change today cannot shift `time`. */
 function convertTimeToDate(time: string): Date {
   const { hour, minute } = parseSessionTime(time);
-  return new Date(2027, 0, 1, hour, minute);
+  return createTimeOfDay(hour, minute);
 }
 
 export function SessionReminders({ record }: { record: VillageRecord }): ReactElement | null {
@@ -70,12 +70,11 @@ export function SessionReminders({ record }: { record: VillageRecord }): ReactEl
                 isDisabled={isReadOnly}
                 onPress={() => void dispatch(deleteReminder(villageId, session.id))}
               />
-              <Switch
-                aria-label={`Session at ${clockTime}`}
+              <Toggle
+                label={`Session at ${clockTime}`}
                 value={session.enabled}
-                disabled={isReadOnly}
-                color={colors.accent}
-                onValueChange={(enabled) =>
+                isDisabled={isReadOnly}
+                onChange={(enabled) =>
                   void dispatch(saveReminder(villageId, { ...session, enabled }))
                 }
               />

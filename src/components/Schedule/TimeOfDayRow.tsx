@@ -2,6 +2,7 @@ import { minutesInHour } from 'date-fns/constants';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { formatClockTime } from '../../utils/formatTime';
+import { createTimeOfDay } from '../../utils/timeOfDay';
 import { AppButton } from '../Common/AppButton';
 import type { IconName } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
@@ -27,8 +28,7 @@ export function TimeOfDayRow({
 }: TimeOfDayRowProps): ReactElement {
   const { DateTimePicker } = useServices();
   const [isPicking, setIsPicking] = useState(false);
-  // A fixed day without a daylight-saving change, on which every time exists.
-  const time = new Date(2027, 0, 1, 0, minute);
+  const time = createTimeOfDay(0, minute);
   const label = formatClockTime(time.getTime());
 
   function confirmTime(picked: Date): void {

@@ -36,15 +36,7 @@ export function VillageLimitDialog({ onClose }: { onClose: () => void }): ReactE
 
   function openOffer(): void {
     onClose();
-    if (screen === 'Plan') {
-      navigation.navigate(
-        'Tabs',
-        { screen: 'MoreTab', params: { screen, initial: false } },
-        { pop: true },
-      );
-    } else {
-      navigation.navigate(screen);
-    }
+    navigation.navigate(screen);
   }
 
   return (
