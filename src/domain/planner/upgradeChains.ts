@@ -1,4 +1,3 @@
-import { createRange } from '../../utils/collections';
 import { findLevel, getFirstLevel, getMaxLevel } from '../catalog/catalog';
 import type { GameItem } from '../catalog/types';
 import { countUnbuiltCopies } from '../village/merges';
@@ -49,12 +48,14 @@ function listWallChains(state: VillageState, item: GameItem, maxLevel: number): 
 
 function listOwnedChains(state: VillageState, item: GameItem, maxLevel: number): UpgradeChain[] {
   const itemTimers = state.timers.filter((timer) => timer.gameId === item.gameId);
-  return getStructures(state, item.gameId).flatMap((structure) => {
+  const chains: UpgradeChain[] = [];
+  for (const structure of getStructures(state, item.gameId)) {
     const timers = itemTimers.filter((timer) => isSameCopy(timer, structure));
-    return createRange(structure.count).map((index) =>
-      createChain(item, structure, timers[index] ?? null, maxLevel),
-    );
-  });
+    for (let index = 0; index < structure.count; index++) {
+      chains.push(createChain(item, structure, timers[index] ?? null, maxLevel));
+    }
+  }
+  return chains;
 }
 
 function createUnbuiltChain(

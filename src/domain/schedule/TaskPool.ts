@@ -72,13 +72,17 @@ export class TaskPool {
     for (const successor of task.successors) {
       const readyAt = this.calculateReadyTime(successor);
       if (readyAt < Infinity && !successor.blockReason) {
-        const index = this.pending.findIndex((entry) => entry.readyAt < readyAt);
-        this.pending.splice(index === -1 ? this.pending.length : index, 0, {
-          task: successor,
-          readyAt,
-        });
+        this.insertPending(successor, readyAt);
       }
     }
+  }
+
+  private insertPending(task: Task, readyAt: number): void {
+    let index = 0;
+    while ((this.pending[index]?.readyAt ?? 0) > readyAt) {
+      index += 1;
+    }
+    this.pending.splice(index, 0, { task, readyAt });
   }
 
   /** Returns Infinity while a predecessor has not started. */

@@ -72,8 +72,9 @@ function buildSchedule(context: PlanningContext, base: Base, fixedLanes: Lane[])
     return baseline;
   }
   const longestMs = secondsToMilliseconds(Math.max(0, ...tasks.map((task) => task.price.seconds)));
+  const maxPathMs = Math.max(0, ...tasks.map((task) => task.pathMs));
   const policies = SLACK_FACTORS.map((factor) =>
-    createFastestPolicy(factor * longestMs, getAvailableAt),
+    createFastestPolicy(factor * longestMs, maxPathMs, getAvailableAt),
   );
   return selectFastest(baseline, policies.map(runPolicy));
 }

@@ -60,15 +60,18 @@ function findShortestWait(decision: Decision, getAvailableAt: AvailabilityLookup
 
 /**
  * Starts the longest chain once it would end within `slackMs` of all the remaining work, because
- * delaying it further delays the whole schedule. Until then, weights decide.
+ * delaying it further delays the whole schedule. Until then, weights decide. `maxPathMs` is the
+ * longest chain of the whole graph, and saves the search while no chain can be that long.
  */
 export function createFastestPolicy(
   slackMs: number,
+  maxPathMs: number,
   getAvailableAt: AvailabilityLookup,
 ): SelectionPolicy {
   return (decision) => {
-    const longest = findLongestPath(decision);
-    if (longest.pathMs + slackMs >= decision.remainingMs) {
+    const criticalMs = decision.remainingMs - slackMs;
+    const longest = maxPathMs >= criticalMs ? findLongestPath(decision) : null;
+    if (longest && longest.pathMs >= criticalMs) {
       return { task: longest, reason: 'longChain' };
     }
     const task = findShortestWait(decision, getAvailableAt);

@@ -41,7 +41,7 @@ export function simulateLanes(simulation: Simulation, policy: SelectionPolicy): 
     freeAt: worker.job?.finishesAt ?? context.now,
   }));
   const lanesByType = groupBy(
-    allLanes.filter((lane) => !lane.worker.isGoblin),
+    allLanes.filter(({ worker }) => !worker.isGoblin),
     (lane) => lane.worker.workerType,
   );
   // Builders choose before researchers, because an instant construction can unlock research. Within a
