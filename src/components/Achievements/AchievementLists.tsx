@@ -16,8 +16,8 @@ import { layout } from '../../theme/layout';
 import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumber';
 import { formatAge } from '../../utils/formatTime';
-import { CardList } from '../Clans/CardList';
-import { renderRefreshControl } from '../Clans/renderRefreshControl';
+import { CardList } from '../Common/CardList';
+import { renderRefreshControl } from '../Common/renderRefreshControl';
 import { AppText } from '../Common/AppText';
 import { Card, HIGHLIGHT_GRADIENT } from '../Common/Card';
 import { EmptyState } from '../Common/EmptyState';
@@ -111,7 +111,7 @@ export function AchievementLists({
       <CardList
         {...listProps}
         rows={logEntries}
-        getKey={({ key, starNumber }) => `${key}/${starNumber}`}
+        getRowKey={({ key, starNumber }) => `${key}/${starNumber}`}
         renderRow={(entry) => <AchievementLogRow entry={entry} />}
       />
     );
@@ -124,7 +124,7 @@ export function AchievementLists({
           ? listPendingAchievements(achievements)
           : achievements.filter(isAchievementComplete)
       }
-      getKey={({ key }) => key}
+      getRowKey={({ key }) => key}
       renderRow={(achievement) => <AchievementRow achievement={achievement} />}
     />
   );

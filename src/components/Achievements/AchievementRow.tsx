@@ -11,7 +11,7 @@ import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { formatCompactNumber, formatExactNumber, formatPercent } from '../../utils/formatNumber';
 import { formatDay, formatFullDate } from '../../utils/formatTime';
-import { StarRating } from '../Clans/StarRating';
+import { StarRating } from '../Common/StarRating';
 import { AppText } from '../Common/AppText';
 import { GlyphTile } from '../Common/GlyphTile';
 import { ProgressBar } from '../Common/ProgressBar';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WarAttack } from '../../domain/clans/war';
 import { formatPercent } from '../../utils/formatNumber';
 import { AppText } from '../Common/AppText';
-import { StarRating } from './StarRating';
+import { StarRating } from '../Common/StarRating';
 
 /** An attack's stars above its destruction, or a dash without an attack. */
 export function AttackResult({ attack }: { attack: WarAttack | undefined }): ReactElement {

@@ -12,7 +12,7 @@ import { layout } from '../../theme/layout';
 import { AppButton } from '../Common/AppButton';
 import { EmptyState } from '../Common/EmptyState';
 import { Skeleton } from '../Common/Skeleton';
-import { renderRefreshControl } from './renderRefreshControl';
+import { renderRefreshControl } from '../Common/renderRefreshControl';
 
 const EMPTY_STATES = {
   notInWar: {

@@ -9,7 +9,7 @@ import { Card, HIGHLIGHT_GRADIENT } from '../Common/Card';
 import { Pill } from '../Common/Pill';
 import { ProgressRing } from '../Common/ProgressRing';
 import { SectionHeader } from '../Common/SectionHeader';
-import type { RefreshControlElement } from './CardList';
+import type { RefreshControlElement } from '../Common/renderRefreshControl';
 import { LeagueRounds } from './LeagueRounds';
 import { describeResults, LeagueStandings } from './LeagueStandings';
 import { formatRank } from './warLabels';

@@ -10,7 +10,8 @@ import { ChipGroup } from '../Common/ChipGroup';
 import { HallShield } from '../Common/HallShield';
 import { Icon } from '../Common/Icon';
 import { SectionHeader } from '../Common/SectionHeader';
-import { CardList, type RefreshControlElement } from './CardList';
+import { CardList } from '../Common/CardList';
+import type { RefreshControlElement } from '../Common/renderRefreshControl';
 import { ClanSummary } from './ClanSummary';
 import { MemberName } from './MemberName';
 
@@ -73,7 +74,7 @@ export function MembersView({ details, refreshControl }: MembersViewProps): Reac
     <CardList
       header={header}
       rows={[...details.members].sort((first, second) => second[sortKey] - first[sortKey])}
-      getKey={({ tag }) => tag}
+      getRowKey={({ tag }) => tag}
       renderRow={(member) => <MemberRow member={member} />}
       emptyState={<Banner tone="info">Everyone has left this clan.</Banner>}
       refreshControl={refreshControl}

@@ -13,7 +13,8 @@ import { formatCount } from '../../utils/formatNumber';
 import { Banner } from '../Common/Banner';
 import { ChipGroup } from '../Common/ChipGroup';
 import { SectionHeader } from '../Common/SectionHeader';
-import { CardList, type RefreshControlElement } from './CardList';
+import { CardList } from '../Common/CardList';
+import type { RefreshControlElement } from '../Common/renderRefreshControl';
 import { WarCard } from './WarCard';
 import { WarMemberRow } from './WarMemberRow';
 import { WarMemberSheet } from './WarMemberSheet';
@@ -97,7 +98,7 @@ export function WarView({ war, refreshControl }: WarViewProps): ReactElement {
       <CardList
         header={header}
         rows={membersByFilter[filter]}
-        getKey={({ tag }) => tag}
+        getRowKey={({ tag }) => tag}
         renderRow={(member) => (
           <WarMemberRow
             member={member}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../../theme/layout';
 import { ListCardItem } from './ListCard';
+import type { RefreshControlElement } from './renderRefreshControl';
 import { SectionHeader } from './SectionHeader';
 
 export interface CardSection<Row> {
@@ -12,13 +13,14 @@ export interface CardSection<Row> {
   data: Row[];
 }
 
-interface CardSectionListProps<Row> {
+export interface CardSectionListProps<Row> {
   /** Empty sections are left out. */
   sections: CardSection<Row>[];
   getRowKey: (row: Row) => string;
   renderRow: (row: Row, index: number, sectionKey: string) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  refreshControl?: RefreshControlElement;
 }
 
 /** A virtualized list that draws each section as a card. */
@@ -28,6 +30,7 @@ export function CardSectionList<Row>({
   renderRow,
   header,
   footer,
+  refreshControl,
 }: CardSectionListProps<Row>): ReactElement {
   return (
     <SectionList<Row, CardSection<Row>>
@@ -47,6 +50,7 @@ export function CardSectionList<Row>({
       )}
       ListHeaderComponent={<View style={layout.cardStack}>{header}</View>}
       ListFooterComponent={<View style={[layout.cardStack, styles.sectionHeader]}>{footer}</View>}
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

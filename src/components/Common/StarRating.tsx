@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors } from '../../theme/colors';
 import { createRange } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumber';
-import { Icon } from '../Common/Icon';
+import { Icon } from './Icon';
 
 const UNEARNED_COLOR = applyOpacity(colors.mutedText, 0.45);
 

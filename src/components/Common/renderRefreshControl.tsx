@@ -1,6 +1,7 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { colors } from '../../theme/colors';
-import type { RefreshControlElement } from './CardList';
+
+export type RefreshControlElement = ScrollViewProps['refreshControl'];
 
 /** Not a component: on Android, a scroll view clones this element and makes itself its child. */
 export function renderRefreshControl(

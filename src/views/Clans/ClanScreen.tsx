@@ -4,7 +4,7 @@ import { FollowButton } from '../../components/Clans/FollowButton';
 import { LeagueView } from '../../components/Clans/LeagueView';
 import { MembersView } from '../../components/Clans/MembersView';
 import { RefreshBanner } from '../../components/Clans/RefreshBanner';
-import { renderRefreshControl } from '../../components/Clans/renderRefreshControl';
+import { renderRefreshControl } from '../../components/Common/renderRefreshControl';
 import { WarView } from '../../components/Clans/WarView';
 import { Screen } from '../../components/Common/Screen';
 import { StackHeader } from '../../components/Common/ScreenHeader';

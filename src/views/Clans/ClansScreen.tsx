@@ -5,7 +5,7 @@ import { ClanCard } from '../../components/Clans/ClanCard';
 import { ClanRow } from '../../components/Clans/ClanRow';
 import { FollowClanSheet } from '../../components/Clans/FollowClanSheet';
 import { RefreshBanner } from '../../components/Clans/RefreshBanner';
-import { renderRefreshControl } from '../../components/Clans/renderRefreshControl';
+import { renderRefreshControl } from '../../components/Common/renderRefreshControl';
 import { AppButton } from '../../components/Common/AppButton';
 import { EmptyState } from '../../components/Common/EmptyState';
 import { ListCard } from '../../components/Common/ListCard';

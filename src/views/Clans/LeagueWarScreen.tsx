@@ -1,7 +1,7 @@
 import laurelsTrophy from '@iconify-icons/game-icons/laurels-trophy';
 import { useMemo, type ReactElement } from 'react';
 import { RefreshBanner } from '../../components/Clans/RefreshBanner';
-import { renderRefreshControl } from '../../components/Clans/renderRefreshControl';
+import { renderRefreshControl } from '../../components/Common/renderRefreshControl';
 import { WarView } from '../../components/Clans/WarView';
 import { EmptyState } from '../../components/Common/EmptyState';
 import { Screen } from '../../components/Common/Screen';
