@@ -47,6 +47,7 @@ export function ImportChangeList({ preview, header }: ImportChangeListProps): Re
           data: preview.isFirstImport ? [] : preview.levelChanges,
         },
         { key: 'added', title: 'Timers added', data: preview.addedTimers },
+        { key: 'moved', title: 'Finish times changed', data: preview.movedTimers },
         { key: 'ended', title: 'Finished since the export', data: preview.endedTimers },
         { key: 'removed', title: 'Timers no longer running', data: preview.removedTimers },
         {

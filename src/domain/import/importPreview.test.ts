@@ -56,7 +56,35 @@ describe('buildImportPreview', () => {
       { buildings: [{ data: GAME_IDS.cannon, lvl: 9, timer: 4884 }] },
     );
 
-    expect(preview).toMatchObject({ addedTimers: [], removedTimers: [] });
+    expect(preview).toMatchObject({ addedTimers: [], movedTimers: [], removedTimers: [] });
+  });
+
+  it('reports the finish time that a potion changes', () => {
+    const buildings = [{ data: GAME_IDS.cannon, lvl: 9, timer: 50_000 }];
+
+    const preview = previewImport({ buildings }, { buildings, boosts: { builder_boost: 3600 } });
+
+    expect(preview.movedTimers).toMatchObject([{ gameId: GAME_IDS.cannon }]);
+  });
+
+  it('counts a Builder Base unit that unlocks at level 17 as one level', () => {
+    expect(previewImport({}, { units2: [{ data: 4000106, lvl: 17 }] }).netLevelCount).toBe(1);
+  });
+
+  it('keeps the next timer of a unit whose ended timer a newer profile confirmed', () => {
+    const { state } = previewImport(
+      {
+        exportedAt: NOW - 5 * HOUR_MS,
+        heroes: [{ data: GAME_IDS.barbarianKing, lvl: 30, timer: 60 }],
+      },
+      {
+        exportedAt: NOW - HOUR_MS,
+        heroes: [{ data: GAME_IDS.barbarianKing, lvl: 31, timer: 90_000 }],
+      },
+      { profileUpdatedAt: NOW },
+    );
+
+    expect(state.timers).toMatchObject([{ gameId: GAME_IDS.barbarianKing, level: 31 }]);
   });
 
   it('keeps a running job on the same builder', () => {

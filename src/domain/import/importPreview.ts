@@ -1,13 +1,12 @@
-import { sumBy } from '../../utils/collections';
 import { calculateBaseProgress } from '../progress/baseProgress';
-import { listLevelChanges, type LevelChange } from '../village/levelChanges';
+import { countNetLevels, listLevelChanges, type LevelChange } from '../village/levelChanges';
 import { listEndedTimers, resolveState } from '../village/resolveState';
-import { hasBuildings } from '../village/structures';
+import { getLevel, hasBuildings } from '../village/structures';
 import { applyUnitLevels, listUnitLevels } from '../village/unitLevels';
 import type { VillageRecord } from '../village/villageRecord';
 import { EMPTY_VILLAGE_STATE, type Timer, type VillageState } from '../village/villageState';
 import type { VillageExport } from './convertExport';
-import { keepWorkerIndexes, matchTimers, sortByFinishTime } from './matchTimers';
+import { keepWorkerIndexes, listMovedTimers, matchTimers, sortByFinishTime } from './matchTimers';
 
 export interface ImportPreview {
   /** The imported state, resolved at the time of the preview. */
@@ -19,6 +18,8 @@ export interface ImportPreview {
   /** Levels gained minus levels lost. */
   netLevelCount: number;
   addedTimers: Timer[];
+  /** Known timers whose finish time changes, as it does after a potion. */
+  movedTimers: Timer[];
   /** Running timers that the export lacks. */
   removedTimers: Timer[];
   /** Timers of the export that have ended since it was taken. */
@@ -37,7 +38,11 @@ export function getImportedState(
   if (profileUpdatedAt === null || profileUpdatedAt <= villageExport.exportedAt) {
     return state;
   }
-  return applyUnitLevels(state, listUnitLevels(record.state));
+  const profileLevels = listUnitLevels(resolveState(record.state, profileUpdatedAt));
+  return applyUnitLevels(
+    state,
+    profileLevels.filter(({ gameId, level }) => level > getLevel(state, gameId)),
+  );
 }
 
 /** `record` is undefined for an export of a village that has not been added. */
@@ -57,10 +62,8 @@ export function buildImportPreview(
     isFirstImport: !hasBuildings(before),
     isOlder: villageExport.exportedAt < (record?.village.importUpdatedAt ?? 0),
     levelChanges,
-    netLevelCount: sumBy(
-      levelChanges,
-      ({ fromLevel, toLevel, count }) => (toLevel - fromLevel) * count,
-    ),
+    netLevelCount: countNetLevels(levelChanges),
+    movedTimers: listMovedTimers(before, after),
     addedTimers: sortByFinishTime(after).filter((timer) => !matches.has(timer)),
     removedTimers: before.timers.filter((timer) => !keptTimers.has(timer)),
     endedTimers: listEndedTimers(imported, now),

@@ -1,7 +1,12 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { isSameCopy } from '../village/structures';
 import type { Timer, VillageState } from '../village/villageState';
+import { calculateFinishTime } from '../workers/finishTime';
 import { listJobs } from '../workers/jobs';
 import { getWorkerKey } from '../workers/workers';
+
+/** Two exports of one job give finish times up to about two minutes apart. */
+const MAX_DRIFT_MS = minutesToMilliseconds(3);
 
 export function sortByFinishTime(state: VillageState): Timer[] {
   return listJobs(state).map((job) => job.timer);
@@ -22,6 +27,13 @@ export function matchTimers(before: VillageState, after: VillageState): Map<Time
     }
   }
   return matches;
+}
+
+export function listMovedTimers(before: VillageState, after: VillageState): Timer[] {
+  return [...matchTimers(before, after)].flatMap(([timer, match]) => {
+    const shiftMs = calculateFinishTime(after, timer) - calculateFinishTime(before, match);
+    return Math.abs(shiftMs) > MAX_DRIFT_MS ? timer : [];
+  });
 }
 
 /** An export does not say which builder does a job, so a known job keeps its builder's number. */

@@ -1,9 +1,8 @@
-import { groupBy, sumBy } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 import { AREAS, getArea } from '../catalog/areas';
-import { getFirstLevel } from '../catalog/catalog';
 import { AREA_LABELS, GROUP_LABELS, HALL_LABELS } from '../catalog/labels';
 import { BASES, type Base, type GameItem } from '../catalog/types';
-import { listLevelChanges, type LevelChange } from '../village/levelChanges';
+import { countNetLevels, listLevelChanges, type LevelChange } from '../village/levelChanges';
 import type { VillageState } from '../village/villageState';
 
 /** One side of a comparison. */
@@ -38,12 +37,6 @@ function getAreaTitle(item: GameItem): string {
   return area ? AREA_LABELS[area] : GROUP_LABELS[item.group];
 }
 
-/** Some Builder Base units start above level 1, and unlocking one is a single level. */
-function countNetLevels({ item, kind, fromLevel, toLevel, count }: LevelChange): number {
-  const absentLevel = kind === 'level' ? getFirstLevel(item) - 1 : 0;
-  return (Math.max(absentLevel, toLevel) - Math.max(absentLevel, fromLevel)) * count;
-}
-
 /** Groups the level differences by base and area, in display order. */
 export function listAreaDifferences(before: VillageState, after: VillageState): AreaDifference[] {
   const allChanges = listLevelChanges(before, after).sort(
@@ -57,7 +50,7 @@ export function listAreaDifferences(before: VillageState, after: VillageState): 
     return [...changesByTitle].map(([title, changes]) => ({
       base,
       title,
-      netLevelCount: sumBy(changes, countNetLevels),
+      netLevelCount: countNetLevels(changes),
       changes,
     }));
   });

@@ -1,4 +1,5 @@
-import { findItem, getLastLevel } from '../catalog/catalog';
+import { sumBy } from '../../utils/collections';
+import { findItem, getFirstLevel, getLastLevel } from '../catalog/catalog';
 import type { GameItem } from '../catalog/types';
 import { countMergedCopies } from './merges';
 import { getStructures } from './structures';
@@ -56,4 +57,12 @@ export function listLevelChanges(before: VillageState, after: VillageState): Lev
       ...listItemChanges(before, after, item, 'level'),
       ...listItemChanges(before, after, item, 'supercharge'),
     ]);
+}
+
+/** Counts levels gained minus levels lost. Unlocking a unit that starts above level 1 is one level. */
+export function countNetLevels(changes: LevelChange[]): number {
+  return sumBy(changes, ({ item, kind, fromLevel, toLevel, count }) => {
+    const absentLevel = kind === 'level' ? getFirstLevel(item) - 1 : 0;
+    return (Math.max(absentLevel, toLevel) - Math.max(absentLevel, fromLevel)) * count;
+  });
 }

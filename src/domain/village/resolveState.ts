@@ -14,7 +14,7 @@ import {
 import type { Copy, Timer, VillageState } from './villageState';
 
 /** Returns the copy as it is once `timer` has ended. */
-export function getUpgradedCopy(timer: Timer): Copy {
+function getUpgradedCopy(timer: Timer): Copy {
   const copy = pickCopy(timer);
   switch (timer.kind) {
     case 'level':

@@ -62,6 +62,10 @@ export function getHallLevel(state: VillageState, base: Base): number {
   return getLevel(state, HALL_IDS[base]);
 }
 
+export function getHallLevels(state: VillageState): { townHall: number; builderHall: number } {
+  return { townHall: getHallLevel(state, 'home'), builderHall: getHallLevel(state, 'builder') };
+}
+
 /** False until an import or a manual setup. A profile alone supplies no buildings. */
 export function hasBuildings(state: VillageState): boolean {
   return getHallLevel(state, 'home') > 0;

@@ -1,7 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { RefusalError } from '../../domain/RefusalError';
 import { resolveState } from '../../domain/village/resolveState';
-import { getHallLevel } from '../../domain/village/structures';
+import { getHallLevels } from '../../domain/village/structures';
 import type { ChangeSource, VillagePatch, VillageRecord } from '../../domain/village/villageRecord';
 import { recordHistory } from '../../storage/historyRepository';
 import { saveVillagePatch } from '../../storage/villageRepository';
@@ -31,7 +32,7 @@ export function getWritableRecord(state: RootState, villageId: string): VillageR
   return record;
 }
 
-/** Copies the hall levels of a new state to the village row. A profile reports its own. */
+/** Copies a new state's hall levels to the village row, unless that would revert a newer profile's. */
 function addHallLevels(
   record: VillageRecord,
   { patch, source }: VillageEdit,
@@ -40,11 +41,10 @@ function addHallLevels(
   if (!patch.state || source === 'profile' || source === 'undo') {
     return patch;
   }
-  const state = resolveState(patch.state, now);
-  const halls = {
-    townHall: getHallLevel(state, 'home'),
-    builderHall: getHallLevel(state, 'builder'),
-  };
+  const halls = getHallLevels(resolveState(patch.state, now));
+  if (source !== 'import' && shallowEqual(halls, getHallLevels(resolveState(record.state, now)))) {
+    return patch;
+  }
   return { ...patch, village: { ...(patch.village ?? record.village), ...halls } };
 }
 

@@ -4,9 +4,9 @@ import { parseVillageExport } from '../../domain/import/parseVillageExport';
 import { RefusalError } from '../../domain/RefusalError';
 import { createSnapshot, type Snapshot } from '../../domain/snapshots/snapshot';
 import { decodeSnapshotBody } from '../../domain/snapshots/snapshotCodec';
-import { getHallLevel } from '../../domain/village/structures';
+import { getHallLevels } from '../../domain/village/structures';
 import type { VillageRecord } from '../../domain/village/villageRecord';
-import { selectRows } from '../../storage/table';
+import { readRows } from '../../storage/table';
 import { snapshotsTable } from '../../storage/tables/historyTables';
 import { upsertVillageRows } from '../../storage/villageRows';
 import { selectIsVillageActive } from '../account/villageAccess';
@@ -70,7 +70,7 @@ export function undoLastImport(villageId: string): AppThunk<Promise<boolean>> {
   return changeVillage(villageId, async (record, context) => {
     const clause =
       'WHERE villageId = ? AND nextExportAt = ? ORDER BY takenAt DESC, rowid DESC LIMIT 1';
-    const [snapshot] = await selectRows(context.connection, snapshotsTable, clause, [
+    const [snapshot] = await readRows(context.connection, snapshotsTable, clause, [
       villageId,
       record.village.importUpdatedAt,
     ]);
@@ -79,10 +79,9 @@ export function undoLastImport(villageId: string): AppThunk<Promise<boolean>> {
     }
     await saveSnapshot(context, record, 'restore');
     const state = decodeSnapshotBody(snapshot.body);
-    const { importUpdatedAt, townHall } = snapshot;
-    const builderHall = getHallLevel(state, 'builder');
+    const { importUpdatedAt } = snapshot;
     return {
-      patch: { state, village: { ...record.village, importUpdatedAt, townHall, builderHall } },
+      patch: { state, village: { ...record.village, importUpdatedAt, ...getHallLevels(state) } },
       message: 'Last import undone',
       source: 'undo',
     };

@@ -85,9 +85,14 @@ export function logPotion(villageId: string, key: BoostKey, count: number): Logg
   return logChange(villageId, message, ({ state, now }) => logBoost(state, key, count, now));
 }
 
-export function logCopyLevel(villageId: string, copy: Copy, level: number): LoggingThunk {
+export function logCopyLevel(
+  villageId: string,
+  copy: Copy,
+  level: number,
+  gearedUp: boolean,
+): LoggingThunk {
   const message = `${getItemName(copy.gameId)} ${level === 0 ? 'removed' : `set to level ${level}`}`;
-  return logChange(villageId, message, ({ state }) => setCopyLevel(state, copy, level));
+  return logChange(villageId, message, ({ state }) => setCopyLevel(state, copy, level, gearedUp));
 }
 
 export function logWallCounts(

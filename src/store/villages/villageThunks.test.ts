@@ -3,7 +3,8 @@ import { openTestStore, readStoredRecords } from '../../../test/testDevice';
 import { createExportText, PLAYER_TAG } from '../../../test/villages';
 import { getItem } from '../../domain/catalog/catalog';
 import { GAME_IDS } from '../../domain/catalog/gameIds';
-import { undoLastChange } from './changeVillage';
+import { changeVillage, undoLastChange } from './changeVillage';
+import { logPotion } from './loggingThunks';
 import { changePlaystyle, changeWeight } from './priorityThunks';
 import { addVillage, deleteVillage, renameVillage, updateSettings } from './villageThunks';
 
@@ -63,6 +64,20 @@ describe('village thunks', () => {
     expect((await readStoredRecords(device))[0].priorities).toEqual([
       { category: 'lab', gameId: GAME_IDS.dragon, weight: 2 },
     ]);
+  });
+
+  it('keeps the hall of a newer profile when something is logged', async () => {
+    const { store, getRecords, villageId } = await openImportedStore();
+    await store.dispatch(
+      changeVillage(villageId, ({ village }) => ({
+        patch: { village: { ...village, townHall: 13 } },
+        source: 'profile',
+      })),
+    );
+
+    await store.dispatch(logPotion(villageId, 'builderPotion', 1));
+
+    expect(getRecords()[0].village.townHall).toBe(13);
   });
 
   it('does not let an undo revert a later change', async () => {

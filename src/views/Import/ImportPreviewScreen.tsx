@@ -43,8 +43,8 @@ function ImportReview({ villageExport }: { villageExport: VillageExport }): Reac
   const [name, setName] = useState('');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [isApplied, setIsApplied] = useState(false);
-  const changeCount =
-    preview.levelChanges.length + preview.addedTimers.length + preview.removedTimers.length;
+  const { levelChanges, addedTimers, movedTimers, removedTimers } = preview;
+  const changeCount = [levelChanges, addedTimers, movedTimers, removedTimers].flat().length;
 
   // An Undo that is still on screen would change the village behind this diff.
   useEffect(() => void dispatch(noticeDismissed()), [dispatch]);
