@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GameItem } from '../../domain/catalog/types';
-import { listSettableLevels } from '../../domain/logging/setLevels';
+import { canEditGearUp, listSettableLevels } from '../../domain/logging/setLevels';
 import { describeStep, getTimerTarget } from '../../domain/planner/upgradeLabels';
 import { countUnbuiltCopies } from '../../domain/village/merges';
 import {
@@ -109,6 +109,7 @@ export function ItemCopies({ villageId, state, item }: ItemCopiesProps): ReactEl
                 villageId={villageId}
                 copy={group}
                 levels={levels}
+                hasGearUpSwitch={canEditGearUp(state, group)}
                 onSaved={() => setEditedCopy(null)}
               />
             )}

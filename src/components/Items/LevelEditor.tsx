@@ -7,6 +7,7 @@ import { logCopyLevel } from '../../store/villages/loggingThunks';
 import { layout, spacing } from '../../theme/layout';
 import { parseWholeNumber } from '../../utils/parseWholeNumber';
 import { AppButton } from '../Common/AppButton';
+import { SwitchRow } from '../Common/SwitchRow';
 import { TextField } from '../Common/TextField';
 
 interface LevelEditorProps {
@@ -14,21 +15,30 @@ interface LevelEditorProps {
   copy: Copy;
   /** From `listSettableLevels`. */
   levels: number[];
+  hasGearUpSwitch: boolean;
   onSaved: () => void;
 }
 
-export function LevelEditor({ villageId, copy, levels, onSaved }: LevelEditorProps): ReactElement {
+export function LevelEditor({
+  villageId,
+  copy,
+  levels,
+  hasGearUpSwitch,
+  onSaved,
+}: LevelEditorProps): ReactElement {
   const dispatch = useAppDispatch();
   const [text, setText] = useState(String(copy.level));
+  const [gearedUp, setGearedUp] = useState(copy.gearedUp);
   const level = text.trim() === '' ? null : parseWholeNumber(text);
   const isValid = level !== null && levels.includes(level);
+  const isUnchanged = level === copy.level && gearedUp === copy.gearedUp;
   const range = `Enter a level from ${levels.find((value) => value > 0)} to ${levels.at(-1)}`;
   const hint = levels.includes(0) ? `${range}, or 0 if you don’t have it.` : `${range}.`;
 
   const [saveLevel] = useAsyncAction(async () => {
     if (
       isValid &&
-      (level === copy.level || (await dispatch(logCopyLevel(villageId, copy, level))))
+      (isUnchanged || (await dispatch(logCopyLevel(villageId, copy, level, gearedUp))))
     ) {
       onSaved();
     }
@@ -48,6 +58,7 @@ export function LevelEditor({ villageId, copy, levels, onSaved }: LevelEditorPro
         maxLength={3}
         selectTextOnFocus
       />
+      {hasGearUpSwitch && <SwitchRow title="Geared up" value={gearedUp} onChange={setGearedUp} />}
       <AppButton isCompact label="Save level" isDisabled={!isValid} onPress={saveLevel} />
     </View>
   );

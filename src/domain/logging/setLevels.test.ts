@@ -23,6 +23,22 @@ describe('setCopyLevel', () => {
     ]);
   });
 
+  it('leaves no trace of a mistyped Town Hall level once it is corrected', () => {
+    const original = createManualState({ townHall: 9, builderHall: 0, builderCount: 5 });
+    const mistyped = setCopyLevel(original, createCopy(GAME_IDS.townHall, 9), 19);
+
+    expect(setCopyLevel(mistyped, createCopy(GAME_IDS.townHall, 19), 9)).toEqual(original);
+  });
+
+  it('records a gear-up that the village already has', () => {
+    const edited = setCopyLevel(state, createCopy(GAME_IDS.cannon, 9), 9, true);
+
+    expect(getStructures(edited, GAME_IDS.cannon)).toMatchObject([
+      { count: 2 },
+      { gearedUp: true, count: 1 },
+    ]);
+  });
+
   it('refuses a level above the hall limit', () => {
     expect(() => setCopyLevel(state, createCopy(GAME_IDS.cannon, 9), 21)).toThrow(
       'can’t be level 21',

@@ -1,6 +1,7 @@
 import { sumBy } from '../../utils/collections';
-import { findLevel, getCopyLimit, getItem, getMaxLevel } from '../catalog/catalog';
-import type { GameItem } from '../catalog/types';
+import { findLevel, getCopyLimit, getFirstLevel, getItem, getMaxLevel } from '../catalog/catalog';
+import type { GameItem, MergeInput } from '../catalog/types';
+import { hasCompletedGearUp } from '../planner/gearUps';
 import { listLevelUpgrades } from '../planner/upgrade';
 import { RefusalError } from '../RefusalError';
 import { consumeMergeInputs, countUnbuiltCopies, restoreMergeInputs } from '../village/merges';
@@ -9,6 +10,7 @@ import {
   countIdleCopies,
   createCopy,
   getHallLevel,
+  getLevel,
   isSameCopy,
   normalizeStructures,
   pickCopy,
@@ -34,8 +36,48 @@ function isEditable(state: VillageState, item: GameItem, copy: Copy): boolean {
   );
 }
 
+function listMergeInputs(item: GameItem, fromLevel: number, toLevel: number): MergeInput[] {
+  return listLevelUpgrades(item, fromLevel, toLevel).flatMap((upgrade) => upgrade.mergeInputs);
+}
+
+/** Reverts what the levels above `level` did: their merges, and units that are still as granted. */
+function revertLevels(state: VillageState, copy: Copy, level: number): VillageState {
+  const inputs = listMergeInputs(getItem(copy.gameId), level, copy.level)
+    .map((input) => ({
+      ...input,
+      level: getMaxLevel(getItem(input.gameId), getHallLevel(state, 'home')),
+    }))
+    .filter((input) => input.level > 0);
+  const structures = state.structures.filter((structure) => {
+    const item = getItem(structure.gameId);
+    const isLocked =
+      item.unlockedBy?.gameId === copy.gameId &&
+      item.unlockedBy.level > getLevel(state, copy.gameId);
+    return (
+      !isLocked || structure.level > getFirstLevel(item) || countIdleCopies(state, structure) === 0
+    );
+  });
+  return restoreMergeInputs({ ...state, structures }, inputs);
+}
+
+/** True when `copy` has the item's one gear-up, or no copy has or is getting it. */
+export function canEditGearUp(state: VillageState, copy: Copy): boolean {
+  const item = getItem(copy.gameId);
+  const isRunning = state.timers.some(
+    ({ gameId, kind }) => gameId === item.gameId && kind === 'gearUp',
+  );
+  return (
+    copy.gearedUp || (item.gearUp !== undefined && !isRunning && !hasCompletedGearUp(state, item))
+  );
+}
+
 /** Sets the level of one idle copy. A `copy` at level 0 is an unbuilt one. */
-export function setCopyLevel(state: VillageState, copy: Copy, level: number): VillageState {
+export function setCopyLevel(
+  state: VillageState,
+  copy: Copy,
+  level: number,
+  gearedUp = copy.gearedUp,
+): VillageState {
   const item = getItem(copy.gameId);
   if (!isEditable(state, item, copy)) {
     throw new RefusalError(`Finish or cancel the ${item.name} upgrade first.`);
@@ -46,16 +88,16 @@ export function setCopyLevel(state: VillageState, copy: Copy, level: number): Vi
   const structures = normalizeStructures([
     ...state.structures,
     { ...pickCopy(copy), count: copy.level === 0 ? 0 : -1 },
-    { ...pickCopy(copy), level, superchargeLevel: 0, count: level === 0 ? 0 : 1 },
+    { ...createCopy(copy.gameId, level), gearedUp, count: level === 0 ? 0 : 1 },
   ]);
-  const consumedInputs = listLevelUpgrades(item, copy.level, level).flatMap(
-    (step) => step.mergeInputs,
+  if (level < copy.level) {
+    return revertLevels({ ...state, structures }, copy, level);
+  }
+  const merged = consumeMergeInputs(
+    { ...state, structures },
+    listMergeInputs(item, copy.level, level),
   );
-  const restoredInputs = listLevelUpgrades(item, level, copy.level).flatMap(
-    (step) => step.mergeInputs,
-  );
-  const merged = consumeMergeInputs({ ...state, structures }, consumedInputs);
-  return grantUnlockedItems(restoreMergeInputs(merged, restoredInputs), item.gameId);
+  return grantUnlockedItems(merged, item.gameId);
 }
 
 export interface WallCount {

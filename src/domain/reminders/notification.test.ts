@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { HOUR_MS, NOW } from '../../../test/villages';
 import { createRange } from '../../utils/collections';
-import { selectPendingNotifications } from './notification';
+import { choosePendingNotifications } from './notification';
 
 const createDaily = (count) =>
   createRange(count).map((index) => ({ type: 'daily', id: `daily-${index}` }));
 const createDated = (hours) =>
   hours.map((hour) => ({ type: 'date', firesAt: NOW + hour * HOUR_MS }));
 
-describe('selectPendingNotifications', () => {
+describe('choosePendingNotifications', () => {
   it('fills at most 64 slots with the earliest future dates', () => {
     const hoursArbitrary = fc.uniqueArray(fc.integer({ min: -50, max: 400 }), {
       maxLength: 240,
@@ -20,7 +20,7 @@ describe('selectPendingNotifications', () => {
           .filter((hour) => hour > 0)
           .sort((first, second) => first - second);
 
-        const pending = selectPendingNotifications(
+        const pending = choosePendingNotifications(
           createDaily(dailyCount),
           createDated(hours),
           NOW,
@@ -35,12 +35,12 @@ describe('selectPendingNotifications', () => {
   });
 
   it('keeps 24 slots for dates when 20 villages have three session times each', () => {
-    const pending = selectPendingNotifications(createDaily(60), createDated(createRange(100)), NOW);
+    const pending = choosePendingNotifications(createDaily(60), createDated(createRange(100)), NOW);
 
     expect(pending.filter(({ type }) => type === 'date')).toHaveLength(24);
   });
 
   it('drops a date that iOS would truncate into the past', () => {
-    expect(selectPendingNotifications([], [{ type: 'date', firesAt: NOW + 900 }], NOW)).toEqual([]);
+    expect(choosePendingNotifications([], [{ type: 'date', firesAt: NOW + 900 }], NOW)).toEqual([]);
   });
 });

@@ -34,7 +34,7 @@ export function isNotificationDue({ firesAt }: DatedNotification, now: number): 
 }
 
 /** Selects what fits the system's queue. `daily` must be in order of next occurrence. */
-export function selectPendingNotifications(
+export function choosePendingNotifications(
   daily: DailyNotification[],
   dated: DatedNotification[],
   now: number,

@@ -58,9 +58,9 @@ describe('listWorkerNotifications', () => {
     expect(body).toMatch(/for 600K Gold \(Tomorrow 8:00\sAM\)\.$/);
   });
 
-  it('says when the worker has nothing left', () => {
+  it('names the next Town Hall when the schedule has nothing left', () => {
     expect(listCannonNotifications({ level: 12 })[0].body).toBe(
-      'Cannon to 13 finished. Nothing else is planned.',
+      'Cannon to 13 finished. Up next: Town Hall to 11 for 4M Gold.',
     );
   });
 

@@ -3,8 +3,11 @@ import { formatDayAndTime } from '../../utils/formatTime';
 import { CURRENCY_LABELS } from '../catalog/labels';
 import type { WorkerType } from '../catalog/types';
 import type { PlanningContext } from '../planner/planningContext';
+import { CATEGORY_BY_WORKER_TYPE } from '../planner/priority';
 import { describeTarget, getTimerTarget, getUpgradeTarget } from '../planner/upgradeLabels';
+import { getUpgradeQueues, type QueueRow } from '../planner/upgradeQueues';
 import { getSchedule } from '../schedule/buildSchedule';
+import { resolveState } from '../village/resolveState';
 import type { VillageRecord } from '../village/villageRecord';
 import {
   getWorkerBase,
@@ -29,16 +32,30 @@ export interface WorkerNotification extends DatedNotification {
   gameId: number;
 }
 
+/** The schedule leaves out halls and walls, which the board suggests when nothing else is left. */
+function findUnscheduledUpgrade(
+  context: PlanningContext,
+  { workerType }: Worker,
+  freeAt: number,
+): QueueRow | undefined {
+  const freeContext = { ...context, state: resolveState(context.state, freeAt), now: freeAt };
+  const { rows, wallRows } = getUpgradeQueues(freeContext)[CATEGORY_BY_WORKER_TYPE[workerType]];
+  const hallRows = rows.filter((row) => row.upgrade.item.group === 'hall');
+  return [...hallRows, ...wallRows].find((row) => row.upgrade.workerType === workerType);
+}
+
 function describeNextUpgrade(context: PlanningContext, worker: Worker, freeAt: number): string {
   const { lanes } = getSchedule(context, getWorkerBase(worker.workerType));
-  const next = lanes.find((lane) => getWorkerKey(lane.worker) === getWorkerKey(worker))?.planned[0];
+  const planned = lanes.find((lane) => getWorkerKey(lane.worker) === getWorkerKey(worker))
+    ?.planned[0];
+  const next = planned ?? findUnscheduledUpgrade(context, worker, freeAt);
   if (!next) {
     return 'Nothing else is planned.';
   }
   const target = describeTarget(getUpgradeTarget(next.upgrade));
   const cost = `${formatCompactNumber(next.price.cost)} ${CURRENCY_LABELS[next.price.currency]}`;
-  return next.startsAt > freeAt
-    ? `Up next: ${target} for ${cost} (${formatDayAndTime(next.startsAt, freeAt)}).`
+  return planned && planned.startsAt > freeAt
+    ? `Up next: ${target} for ${cost} (${formatDayAndTime(planned.startsAt, freeAt)}).`
     : `Up next: ${target} for ${cost}.`;
 }
 
