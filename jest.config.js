@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
   'gifted-charts-core',
   '@iconify-icons',
+  '@gorhom',
 ];
 
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'];

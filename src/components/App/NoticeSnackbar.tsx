@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { noticeDismissed } from '../../store/noticeSlice';
@@ -21,14 +22,16 @@ export function NoticeSnackbar(): ReactElement | null {
   const { current: notice, undo, sequenceNumber } = useAppSelector((state) => state.notice);
   const footer = useSyncExternalStore(focusedFooter.subscribe, focusedFooter.getValue);
 
+  useAnnouncement(notice?.message);
+
   useEffect(() => {
     if (!notice) {
       return;
     }
     services.playHaptic();
-    // The snackbar's live region only works on Android.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(notice.message);
+    // The keyboard would hide the message.
+    if (notice.isError) {
+      Keyboard.dismiss();
     }
   }, [notice, services]);
 

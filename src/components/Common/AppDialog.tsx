@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { AppButton } from './AppButton';
@@ -21,6 +22,7 @@ interface AppDialogProps {
 /** Open while it is mounted. Text input belongs in a `Sheet`, which avoids the keyboard. */
 export function AppDialog(props: AppDialogProps): ReactElement {
   const { title, message, confirmLabel, dismissLabel = 'Cancel', onConfirm, onDismiss } = props;
+  useCloseOnBlur(onDismiss);
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>

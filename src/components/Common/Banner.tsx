@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { applyOpacity, colors } from '../../theme/colors';
 import { layout, radii, sizes, TINT_OPACITY } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, children, action }: BannerProps): ReactElement {
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'danger' && typeof children === 'string' ? children : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />
@@ -31,7 +33,7 @@ export function Banner({ tone, icon, title, children, action }: BannerProps): Re
         variant="secondary"
         color={colors.text}
         role="alert"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={layout.fill}
       >
         {title && <AppText variant="secondaryStrong">{title} </AppText>}

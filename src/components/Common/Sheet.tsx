@@ -4,9 +4,18 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { colors } from '../../theme/colors';
 import { layout, radii, spacing } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -27,9 +36,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
 }
 
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 /** A bottom sheet that is open while it is mounted and as tall as its content. */
 export function Sheet({ title, subtitle, leading, onClose, children }: SheetProps): ReactElement {
   const modal = useRef<BottomSheetModal>(null);
+  const titleView = useRef<View>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
@@ -38,11 +56,27 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
     return true;
   });
 
-  useEffect(() => {
-    modal.current?.present();
+  useCloseOnBlur(onClose);
+
+  // A layout effect is also cleaned up when a blurred screen freezes before it can unmount the sheet.
+  useLayoutEffect(() => {
+    const sheet = modal.current;
+    sheet?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Unlike the close that follows an unmount, this one is not cancelled by the keyboard hiding.
+      sheet?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
+
+  // Android has no modal accessibility container, so TalkBack's focus is moved to the title.
+  function focusTitle(index: number): void {
+    if (Platform.OS === 'android' && index === 0 && titleView.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleView.current, 'focus');
+    }
+  }
 
   // The modal also reports the closing animation that follows an unmount, when the ref is null.
   function handleDismiss(): void {
@@ -54,7 +88,9 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
   return (
     <BottomSheetModal
       ref={modal}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
+      containerComponent={ModalContainer}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top}
@@ -73,7 +109,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
         >
           <View style={styles.header}>
             {leading}
-            <View style={layout.fill}>
+            <View ref={titleView} accessible style={layout.fill}>
               <AppText variant="title" role="heading">
                 {title}
               </AppText>
@@ -89,6 +125,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.tabBar },
   handle: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.cardGap, paddingHorizontal: spacing.screen },

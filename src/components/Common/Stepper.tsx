@@ -42,7 +42,7 @@ export function Stepper(props: StepperProps): ReactElement {
         variant="strong"
         align="center"
         aria-label={`${label} ${formatValue(value)}`}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}
       >
         {formatValue(value)}

@@ -6,6 +6,7 @@ import { colors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme'> {
   label: string;
@@ -42,11 +43,7 @@ export function TextField({
         style={[styles.input, style]}
         {...inputProps}
       />
-      {error && (
-        <AppText variant="secondary" role="alert" aria-live="polite" color={colors.danger}>
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
       {hint && !error && <AppText variant="caption">{hint}</AppText>}
     </View>
   );

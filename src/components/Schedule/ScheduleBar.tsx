@@ -15,6 +15,10 @@ const MIN_GLYPH_WIDTH = 0.075;
 const MIN_COUNT_WIDTH = 0.15;
 const MIN_NAME_WIDTH = 0.28;
 
+const HIT_SLOP = { top: 6, bottom: 6 };
+/** A narrow bar lies above its neighbors and takes the touches at their ends. */
+const NARROW_HIT_SLOP = { ...HIT_SLOP, left: 16, right: 16 };
+
 function getShortName(target: UpgradeTarget): string {
   return target.kind === 'level'
     ? `${getItemName(target.gameId)} ${target.level}`
@@ -38,13 +42,18 @@ export function ScheduleBar({ bar, onPress }: { bar: WeekBar; onPress: () => voi
   const [lightColor, darkColor] = groupGradients[findItem(target.gameId)?.group ?? 'equipment'];
   const text = getText(bar);
   const hasGlyph = bar.width >= (text ? MIN_COUNT_WIDTH : MIN_GLYPH_WIDTH);
+  const isNarrow = bar.width < MIN_GLYPH_WIDTH;
   const suffix = others.length > 0 ? ` and ${others.length} more` : '';
   return (
     <Touchable
       aria-label={`${planned ? 'Planned' : 'Running'}: ${describeTarget(target)}${suffix}`}
-      hitSlop={{ top: 6, bottom: 6 }}
+      hitSlop={isNarrow ? NARROW_HIT_SLOP : HIT_SLOP}
       onPress={onPress}
-      style={[styles.slot, { left: `${bar.offset * 100}%`, width: `${bar.width * 100}%` }]}
+      style={[
+        styles.slot,
+        isNarrow && styles.narrowSlot,
+        { left: `${bar.offset * 100}%`, width: `${bar.width * 100}%` },
+      ]}
     >
       <View
         style={[
@@ -80,6 +89,7 @@ export function ScheduleBar({ bar, onPress }: { bar: WeekBar; onPress: () => voi
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, bottom: 0, minWidth: 4, paddingRight: 1.5 },
+  narrowSlot: { zIndex: 1 },
   bar: {
     flex: 1,
     flexDirection: 'row',

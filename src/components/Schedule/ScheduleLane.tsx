@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { ScheduleWeek, WeekEntry, WeekLane } from '../../domain/schedule/scheduleWeek';
 import { buildWeekBars } from '../../domain/schedule/weekBars';
 import { getWorkerName } from '../../domain/workers/workers';
@@ -32,7 +32,12 @@ export function ScheduleLane({ lane, week, onOpen }: ScheduleLaneProps): ReactEl
         </AppText>
         {!isEmpty && <Icon name="chevron-right" size={14} color={colors.mutedText} />}
       </Touchable>
-      <View style={[styles.track, isEmpty && styles.emptyTrack]}>
+      <Pressable
+        accessible={false}
+        disabled={isEmpty}
+        onPress={() => onOpen()}
+        style={[styles.track, isEmpty && styles.emptyTrack]}
+      >
         {week.days.map((day, index) => (
           <View key={day} style={[styles.day, index > 0 && styles.dayDivider]} />
         ))}
@@ -43,7 +48,7 @@ export function ScheduleLane({ lane, week, onOpen }: ScheduleLaneProps): ReactEl
             onPress={() => onOpen(bar.entries.length === 1 ? bar.entries[0] : undefined)}
           />
         ))}
-      </View>
+      </Pressable>
     </View>
   );
 }

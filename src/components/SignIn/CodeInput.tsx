@@ -5,6 +5,7 @@ import { colors } from '../../theme/colors';
 import { layout, radii } from '../../theme/layout';
 import { createRange } from '../../utils/collections';
 import { AppText } from '../Common/AppText';
+import { FieldError } from '../Common/FieldError';
 
 const LABEL = 'Sign-in code';
 
@@ -49,11 +50,7 @@ export function CodeInput({ code, error, onChange }: CodeInputProps): ReactEleme
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error !== null && (
-        <AppText variant="secondary" role="alert" aria-live="polite" color={colors.danger}>
-          {error}
-        </AppText>
-      )}
+      {error !== null && <FieldError message={error} />}
     </View>
   );
 }
