@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { getMissionEnd, type MissionCurrency } from '../../src/domain/missions/mission';
+import { type MissionCurrency } from '../../src/domain/missions/mission';
 import type { Reminder } from '../../src/domain/reminders/reminder';
 import { startMission } from '../../src/store/missions/missionThunks';
 import { saveReminder } from '../../src/store/reminders/reminderThunks';
+import { getNextMidnight } from '../../src/utils/nextMidnight';
 import type { SampleLoader } from './loadSamples';
 import { SAMPLE_VILLAGES } from './sampleVillages';
 
@@ -48,7 +49,11 @@ export async function loadSampleMissions({
     for (const { currency, target, firstDay, lastDay } of MISSIONS_BY_VILLAGE[sample.name] ?? []) {
       setClock(addDays(now, firstDay).getTime());
       await store.dispatch(
-        startMission(villageId, { currency, target, endsAt: getMissionEnd(addDays(now, lastDay)) }),
+        startMission(villageId, {
+          currency,
+          target,
+          endsAt: getNextMidnight(addDays(now, lastDay)),
+        }),
       );
     }
     setClock(now);

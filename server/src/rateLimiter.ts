@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './http/errors.js';
 
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesByEmail: { requestCount: 5, windowSeconds: 900 },
   dailyCodesByEmail: { requestCount: 20, windowSeconds: 86_400 },
   codesByAddress: { requestCount: 30, windowSeconds: 3600 },

@@ -22,14 +22,14 @@ async function startDatabaseProxy() {
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${getListeningPort(proxy)}`;
-  function stop() {
+  function stopProxy() {
     proxy.close();
     sockets.forEach((socket) => socket.destroy());
   }
-  onTestFinished(stop);
+  onTestFinished(stopProxy);
   return {
     url: url.href,
-    stop,
+    stop: stopProxy,
     start: () => once(proxy.listen(Number(url.port), '127.0.0.1'), 'listening'),
   };
 }

@@ -1,9 +1,9 @@
 import type { AchievementHistory, ReportedAchievement } from '../domain/achievements/achievement';
 import { mergeAchievements } from '../domain/achievements/mergeAchievements';
 import type { SqlConnection } from './database';
-import { selectRows } from './table';
+import { readRows } from './table';
 import { achievementLogTable, achievementsTable } from './tables/profileTables';
-import { replaceVillageRows, selectVillageRows, upsertVillageRows } from './villageRows';
+import { replaceVillageRows, readVillageRows, upsertVillageRows } from './villageRows';
 
 /** The log is sorted newest first. */
 export async function readAchievementHistory(
@@ -12,8 +12,8 @@ export async function readAchievementHistory(
 ): Promise<AchievementHistory> {
   const logClause = 'WHERE villageId = ? ORDER BY seenAt DESC, key, starNumber DESC';
   return {
-    achievements: await selectVillageRows(connection, achievementsTable, villageId),
-    logEntries: await selectRows(connection, achievementLogTable, logClause, [villageId]),
+    achievements: await readVillageRows(connection, achievementsTable, villageId),
+    logEntries: await readRows(connection, achievementLogTable, logClause, [villageId]),
   };
 }
 
@@ -24,7 +24,7 @@ export async function recordAchievements(
   reports: ReportedAchievement[],
   seenAt: number,
 ): Promise<number> {
-  const storedAchievements = await selectVillageRows(connection, achievementsTable, villageId);
+  const storedAchievements = await readVillageRows(connection, achievementsTable, villageId);
   const { achievements, logEntries } = mergeAchievements(storedAchievements, reports, seenAt);
   await replaceVillageRows(connection, achievementsTable, villageId, achievements);
   await upsertVillageRows(connection, achievementLogTable, villageId, logEntries);

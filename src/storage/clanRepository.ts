@@ -1,10 +1,10 @@
 import type { Clan } from '../domain/clans/clan';
 import type { SqlConnection } from './database';
-import { selectRows, upsertRows } from './table';
+import { readRows, upsertRows } from './table';
 import { clansTable } from './tables/profileTables';
 
 export function readClans(connection: SqlConnection): Promise<Clan[]> {
-  return selectRows(connection, clansTable);
+  return readRows(connection, clansTable);
 }
 
 export function saveClan(connection: SqlConnection, clan: Clan): Promise<void> {

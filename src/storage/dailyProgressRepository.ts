@@ -3,12 +3,12 @@ import { getUndoneExportAt } from '../domain/history/observation';
 import { hasBuildings } from '../domain/village/structures';
 import type { StateChange } from '../domain/village/villageRecord';
 import type { SqlConnection } from './database';
-import { selectRows } from './table';
+import { readRows } from './table';
 import { dailyProgressTable } from './tables/historyTables';
 import { upsertVillageRows } from './villageRows';
 
 /** Selects the rows from `minDate` on in date order, after the last row that precedes them. */
-export function selectDailyProgress(
+export function readDailyProgress(
   connection: SqlConnection,
   villageId: string,
   minDate: string,
@@ -16,11 +16,11 @@ export function selectDailyProgress(
   const clause = `WHERE villageId = ?1 AND date >= COALESCE(
       (SELECT MAX(date) FROM dailyProgress WHERE villageId = ?1 AND date <= ?2), '')
     ORDER BY date`;
-  return selectRows(connection, dailyProgressTable, clause, [villageId, minDate]);
+  return readRows(connection, dailyProgressTable, clause, [villageId, minDate]);
 }
 
 /** Selects the first of the latest days that are all based on the export of `importUpdatedAt`. */
-async function selectFirstDateOfImport(
+async function readFirstDateOfImport(
   connection: SqlConnection,
   villageId: string,
   importUpdatedAt: number | null,
@@ -28,7 +28,7 @@ async function selectFirstDateOfImport(
   const clause = `WHERE villageId = ?1 AND date > COALESCE(
       (SELECT MAX(date) FROM dailyProgress WHERE villageId = ?1 AND importUpdatedAt IS NOT ?2), '')
     ORDER BY date LIMIT 1`;
-  const [day] = await selectRows(connection, dailyProgressTable, clause, [
+  const [day] = await readRows(connection, dailyProgressTable, clause, [
     villageId,
     importUpdatedAt,
   ]);
@@ -59,7 +59,7 @@ export async function recordDailyProgress(
     (hasBuildings(before.state) && !hasBuildings(after.state));
   const undoneDate =
     undoesImportOrSetup &&
-    (await selectFirstDateOfImport(connection, villageId, before.village.importUpdatedAt));
+    (await readFirstDateOfImport(connection, villageId, before.village.importUpdatedAt));
   if (undoneDate) {
     return replaceDays(
       connection,
@@ -68,7 +68,7 @@ export async function recordDailyProgress(
       measureDays(after, undoneDate, changedAt),
     );
   }
-  const [lastDay] = await selectRows(
+  const [lastDay] = await readRows(
     connection,
     dailyProgressTable,
     'WHERE villageId = ? ORDER BY date DESC LIMIT 1',

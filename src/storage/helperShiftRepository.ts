@@ -9,18 +9,18 @@ import type { Mission } from '../domain/missions/mission';
 import type { StateChange, VillageRecord } from '../domain/village/villageRecord';
 import { HELPER_COOLDOWN_MS } from '../domain/workers/helperShifts';
 import type { SqlConnection } from './database';
-import { selectRows } from './table';
+import { readRows } from './table';
 import { helperShiftsTable } from './tables/historyTables';
 import { upsertVillageRows } from './villageRows';
 
 /** Selects the stored shifts that can equal a shift that starts at or after `startsAt`. */
-function selectShifts(
+function readShifts(
   connection: SqlConnection,
   villageId: string,
   startsAt: number,
 ): Promise<HelperShift[]> {
   const clause = 'WHERE villageId = ? AND workDayEndsAt > ? ORDER BY rowid';
-  return selectRows(connection, helperShiftsTable, clause, [
+  return readRows(connection, helperShiftsTable, clause, [
     villageId,
     startsAt - HELPER_COOLDOWN_MS,
   ]);
@@ -40,7 +40,7 @@ export async function recordHelperShifts(
   }
   const reported = listReportedShifts(change);
   if (reported.length > 0) {
-    const stored = await selectShifts(
+    const stored = await readShifts(
       connection,
       villageId,
       Math.min(...reported.map((shift) => shift.startsAt)),
@@ -61,7 +61,7 @@ export async function countHelperShifts(
   mission: Mission,
   now: number,
 ): Promise<number> {
-  const stored = await selectShifts(connection, record.village.id, mission.startsAt);
+  const stored = await readShifts(connection, record.village.id, mission.startsAt);
   const candidates = [...stored, ...listRecordShifts(record, now)].filter(
     ({ startsAt }) => startsAt < mission.endsAt,
   );

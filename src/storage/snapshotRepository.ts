@@ -4,7 +4,7 @@ import {
   type SnapshotSummary,
 } from '../domain/snapshots/snapshot';
 import type { SqlConnection } from './database';
-import { decodeRow, defineTable, selectRows } from './table';
+import { decodeRow, defineTable, readRows } from './table';
 import { snapshotsTable } from './tables/historyTables';
 
 const summariesTable = defineTable(snapshotsTable.name, snapshotSummarySchema);
@@ -12,7 +12,7 @@ const SUMMARY_COLUMNS = Object.keys(snapshotSummarySchema.shape).join();
 const BY_IDS_CLAUSE = 'WHERE villageId = ? AND id IN (SELECT value FROM json_each(?))';
 
 /** Selects the village's snapshots without their bodies, newest first. */
-export async function selectSnapshotSummaries(
+export async function readSnapshotSummaries(
   connection: SqlConnection,
   villageId: string,
 ): Promise<SnapshotSummary[]> {
@@ -24,12 +24,12 @@ export async function selectSnapshotSummaries(
 }
 
 /** Selects the snapshots with the given ids, oldest first. */
-export function selectSnapshots(
+export function readSnapshots(
   connection: SqlConnection,
   villageId: string,
   snapshotIds: string[],
 ): Promise<Snapshot[]> {
-  return selectRows(connection, snapshotsTable, `${BY_IDS_CLAUSE} ORDER BY takenAt, rowid`, [
+  return readRows(connection, snapshotsTable, `${BY_IDS_CLAUSE} ORDER BY takenAt, rowid`, [
     villageId,
     JSON.stringify(snapshotIds),
   ]);

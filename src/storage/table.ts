@@ -55,7 +55,7 @@ export function decodeRow<Row extends TableRow>(table: Table<Row>, storedRow: Ta
 }
 
 /** `clause` is SQL from the source code. Values go in `parameters`. */
-export async function selectRows<Row extends TableRow>(
+export async function readRows<Row extends TableRow>(
   connection: SqlConnection,
   table: Table<Row>,
   clause = 'ORDER BY rowid',

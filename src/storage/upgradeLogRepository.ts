@@ -5,7 +5,7 @@ import type { Mission } from '../domain/missions/mission';
 import type { StateChange } from '../domain/village/villageRecord';
 import { groupBy } from '../utils/collections';
 import type { SqlConnection } from './database';
-import { selectRows } from './table';
+import { readRows } from './table';
 import { upgradeLogTable } from './tables/historyTables';
 import { upsertVillageRows } from './villageRows';
 
@@ -15,7 +15,7 @@ export async function recordUpgrades(
 ): Promise<void> {
   const villageId = change.after.village.id;
   const steps = listAffectedSteps(change.before.state, change.after.state);
-  const storedEntries = await selectRows(
+  const storedEntries = await readRows(
     connection,
     upgradeLogTable,
     'WHERE villageId = ? AND stepKey IN (SELECT value FROM json_each(?))',
@@ -29,7 +29,7 @@ export async function recordUpgrades(
 }
 
 /** Selects what finished from `firstAt` to `lastAt` inclusive, in order of completion. */
-export async function selectFinishedUpgrades(
+export async function readFinishedUpgrades(
   connection: SqlConnection,
   villageId: string,
   firstAt: number,

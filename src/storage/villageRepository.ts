@@ -1,21 +1,21 @@
 import { DEFAULT_SETTINGS } from '../domain/village/settings';
 import type { VillagePatch, VillageRecord } from '../domain/village/villageRecord';
 import type { SqlConnection } from './database';
-import { selectRows, upsertRows, type Table, type TableRow } from './table';
+import { readRows, upsertRows, type Table, type TableRow } from './table';
 import { RECORD_TABLES, villagesTable } from './tables/recordTables';
-import { replaceVillageRows, selectRowsByVillage } from './villageRows';
+import { replaceVillageRows, readRowsByVillage } from './villageRows';
 
 export async function loadVillageRecords(connection: SqlConnection): Promise<VillageRecord[]> {
-  const villages = await selectRows(connection, villagesTable);
-  const getStructures = await selectRowsByVillage(connection, RECORD_TABLES.structures);
-  const getTimers = await selectRowsByVillage(connection, RECORD_TABLES.timers);
-  const getBoosts = await selectRowsByVillage(connection, RECORD_TABLES.boosts);
-  const getCooldowns = await selectRowsByVillage(connection, RECORD_TABLES.cooldowns);
-  const getSettings = await selectRowsByVillage(connection, RECORD_TABLES.settings);
-  const getPriorities = await selectRowsByVillage(connection, RECORD_TABLES.priorities);
-  const getArmies = await selectRowsByVillage(connection, RECORD_TABLES.armies);
-  const getReminders = await selectRowsByVillage(connection, RECORD_TABLES.reminders);
-  const getMissions = await selectRowsByVillage(connection, RECORD_TABLES.missions);
+  const villages = await readRows(connection, villagesTable);
+  const getStructures = await readRowsByVillage(connection, RECORD_TABLES.structures);
+  const getTimers = await readRowsByVillage(connection, RECORD_TABLES.timers);
+  const getBoosts = await readRowsByVillage(connection, RECORD_TABLES.boosts);
+  const getCooldowns = await readRowsByVillage(connection, RECORD_TABLES.cooldowns);
+  const getSettings = await readRowsByVillage(connection, RECORD_TABLES.settings);
+  const getPriorities = await readRowsByVillage(connection, RECORD_TABLES.priorities);
+  const getArmies = await readRowsByVillage(connection, RECORD_TABLES.armies);
+  const getReminders = await readRowsByVillage(connection, RECORD_TABLES.reminders);
+  const getMissions = await readRowsByVillage(connection, RECORD_TABLES.missions);
   return villages.map((village) => ({
     village,
     state: {

@@ -1,19 +1,19 @@
 import { groupBy } from '../utils/collections';
 import type { SqlConnection } from './database';
-import { decodeRow, selectRows, upsertRows, type Table, type TableRow } from './table';
+import { decodeRow, readRows, upsertRows, type Table, type TableRow } from './table';
 
 // These functions serve the tables in VILLAGE_TABLES, whose schemas omit the villageId column.
 
-export function selectVillageRows<Row extends TableRow>(
+export function readVillageRows<Row extends TableRow>(
   connection: SqlConnection,
   table: Table<Row>,
   villageId: string,
 ): Promise<Row[]> {
-  return selectRows(connection, table, 'WHERE villageId = ? ORDER BY rowid', [villageId]);
+  return readRows(connection, table, 'WHERE villageId = ? ORDER BY rowid', [villageId]);
 }
 
 /** Reads the whole table in one query and returns a lookup of each village's rows. */
-export async function selectRowsByVillage<Row extends TableRow>(
+export async function readRowsByVillage<Row extends TableRow>(
   connection: SqlConnection,
   table: Table<Row>,
 ): Promise<(villageId: string) => Row[]> {

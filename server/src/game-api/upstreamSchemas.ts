@@ -105,7 +105,6 @@ export const upstreamGroupSchema = z.object({
 });
 
 export type UpstreamPlayer = z.infer<typeof upstreamPlayerSchema>;
-export type UpstreamClan = z.infer<typeof upstreamClanSchema>;
 export type UpstreamWar = z.infer<typeof upstreamWarSchema>;
 export type UpstreamWarSide = z.infer<typeof warSideSchema>;
 export type UpstreamGroup = z.infer<typeof upstreamGroupSchema>;

@@ -1,15 +1,15 @@
 import type { BackupEntry } from '../../api/backupsApi';
 import { formatCount } from '../../utils/formatNumber';
+import { preventWrapping } from '../../utils/preventWrapping';
 
 const BYTES_PER_KILOBYTE = 1024;
 
-/** No-break spaces keep each count beside its noun when the line wraps. */
 export function describeBackupContents({ summary }: BackupEntry): string {
   return [
     formatCount(summary.villageCount, 'village'),
     formatCount(summary.snapshotCount, 'snapshot'),
   ]
-    .map((part) => part.replace(' ', '\u00A0'))
+    .map(preventWrapping)
     .join(' · ');
 }
 

@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import {
-  clearPastEndDate,
-  getEventEnd,
-  getEventLastDay,
-  HAMMER_JAM,
-} from '../../domain/costs/eventSettings';
+import { clearPastEndDate, getEventLastDay, HAMMER_JAM } from '../../domain/costs/eventSettings';
 import { useServices } from '../../services/ServicesContext';
 import { formatFullDate } from '../../utils/formatTime';
+import { getNextMidnight } from '../../utils/nextMidnight';
 import { AppButton } from '../Common/AppButton';
 import { ListCard } from '../Common/ListCard';
 import { ListRow } from '../Common/ListRow';
@@ -25,7 +21,7 @@ export function EventSheet({
 
   function confirmLastDay(date: Date): void {
     setIsPickerOpen(false);
-    onChange({ eventEndsAt: getEventEnd(date) });
+    onChange({ eventEndsAt: getNextMidnight(date) });
   }
 
   return (

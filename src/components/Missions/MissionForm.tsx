@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { CURRENCY_LABELS } from '../../domain/catalog/labels';
 import {
   findEndDateProblem,
-  getMissionEnd,
   MISSION_CURRENCIES,
   type MissionDraft,
 } from '../../domain/missions/mission';
@@ -11,6 +10,7 @@ import { parseAmount } from '../../domain/missions/parseAmount';
 import { useServices } from '../../services/ServicesContext';
 import { formatExactNumber } from '../../utils/formatNumber';
 import { formatFullDate } from '../../utils/formatTime';
+import { getNextMidnight } from '../../utils/nextMidnight';
 import { AppButton } from '../Common/AppButton';
 import { AppText } from '../Common/AppText';
 import { Banner } from '../Common/Banner';
@@ -48,7 +48,7 @@ export function MissionForm({ now, isSaving, onSubmit }: MissionFormProps): Reac
   }
 
   function pickLastDay(date: Date): void {
-    setEndsAt(getMissionEnd(date));
+    setEndsAt(getNextMidnight(date));
     setIsPickingDate(false);
   }
 

@@ -54,7 +54,7 @@ export function VillageMenu({ village }: { village: Village }): ReactElement {
             {isWritable && (
               <ListRow icon="pencil-outline" title="Rename" onPress={() => setOverlay('rename')} />
             )}
-            <ListRow icon="compare-horizontal" title="Compare snapshots" onPress={openSnapshots} />
+            <ListRow icon="compare-horizontal" title="Compare backups" onPress={openSnapshots} />
             {isWritable && village.importUpdatedAt !== null && (
               <ListRow
                 icon="undo"

@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { Settings } from '../village/settings';
 
 export const HAMMER_JAM = {
@@ -15,11 +13,6 @@ export function hasEventEnded({ eventEndsAt }: Settings, now: number): boolean {
 /** A new discount must not inherit the end date of an event that is over. */
 export function clearPastEndDate(settings: Settings, now: number): Partial<Settings> {
   return hasEventEnded(settings, now) ? { eventEndsAt: null } : {};
-}
-
-/** Returns the exclusive end of an event that includes all of `lastDay` in local time. */
-export function getEventEnd(lastDay: Date): number {
-  return startOfDay(addDays(lastDay, 1)).getTime();
 }
 
 /** Returns an instant within the event's last day, or null without an end date. */

@@ -1,14 +1,7 @@
 import { createRange, sumBy } from '../../utils/collections';
-import {
-  catalog,
-  findItem,
-  findLevel,
-  getFirstLevel,
-  getItem,
-  getLastLevel,
-} from '../catalog/catalog';
+import { findItem, findLevel, getFirstLevel, getItem, getLastLevel } from '../catalog/catalog';
 import type { GameItem } from '../catalog/types';
-import { hasCompletedGearUp } from '../planner/gearUps';
+import { GEAR_UP_ITEMS, hasCompletedGearUp } from '../planner/gearUps';
 import { createGearUpUpgrade, createUpgrade, type Upgrade } from '../planner/upgrade';
 import { getTimerTarget } from '../planner/upgradeLabels';
 import { listLevelChanges } from '../village/levelChanges';
@@ -17,8 +10,6 @@ import { getStructures } from '../village/structures';
 import type { Timer, VillageState } from '../village/villageState';
 import { listJobs, type Job } from '../workers/jobs';
 import type { UpgradeStep } from './upgradeEntry';
-
-const gearUpItems = catalog.items.filter((item) => item.gearUp);
 
 function createStep(item: GameItem, kind: UpgradeStep['kind'], reachedLevel: number): UpgradeStep {
   const level = kind === 'gearUp' ? 0 : reachedLevel;
@@ -50,9 +41,9 @@ export function listAffectedSteps(before: VillageState, after: VillageState): Up
         createStep(item, kind, Math.max(fromLevel, toLevel) - offset),
       ),
     ),
-    ...gearUpItems
-      .filter((item) => hasCompletedGearUp(before, item) !== hasCompletedGearUp(after, item))
-      .map((item) => createStep(item, 'gearUp', 0)),
+    ...GEAR_UP_ITEMS.filter(
+      (item) => hasCompletedGearUp(before, item) !== hasCompletedGearUp(after, item),
+    ).map((item) => createStep(item, 'gearUp', 0)),
     ...[...before.timers, ...after.timers].flatMap((timer) => findTimerStep(timer) ?? []),
   ];
   return [...new Map(steps.map((step) => [step.stepKey, step])).values()].filter(

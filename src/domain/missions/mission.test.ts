@@ -1,7 +1,8 @@
 import { createNearlyMaxedState, DAY_MS, NOW } from '../../../test/villages';
+import { getNextMidnight } from '../../utils/nextMidnight';
 import { GAME_IDS } from '../catalog/gameIds';
 import { createDefaultContext } from '../planner/planningContext';
-import { findEndDateProblem, getMissionEnd, getMissionStatus, getMissionTitle } from './mission';
+import { findEndDateProblem, getMissionStatus, getMissionTitle } from './mission';
 import { listMissionPresets } from './missionPresets';
 
 describe('getMissionStatus', () => {
@@ -15,9 +16,9 @@ describe('getMissionStatus', () => {
   });
 });
 
-describe('getMissionEnd', () => {
+describe('getNextMidnight', () => {
   it('is the local midnight after a 23-hour day', () => {
-    expect(getMissionEnd(Date.parse('2027-03-28T00:30+01:00'))).toBe(
+    expect(getNextMidnight(Date.parse('2027-03-28T00:30+01:00'))).toBe(
       Date.parse('2027-03-29T00:00+02:00'),
     );
   });
@@ -30,7 +31,9 @@ describe('findEndDateProblem', () => {
     [365, null],
     [366, 'A mission lasts a year at most.'],
   ])('for a last day %i days from today is %s', (dayOffset, expectedProblem) => {
-    expect(findEndDateProblem(getMissionEnd(NOW + dayOffset * DAY_MS), NOW)).toBe(expectedProblem);
+    expect(findEndDateProblem(getNextMidnight(NOW + dayOffset * DAY_MS), NOW)).toBe(
+      expectedProblem,
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 import { formatCompactNumber, formatCount, formatExactNumber } from '../../utils/formatNumber';
+import { getNextMidnight } from '../../utils/nextMidnight';
 import { CURRENCY_LABELS } from '../catalog/labels';
 import { idSchema, instantSchema } from '../fields';
 
@@ -14,7 +14,7 @@ export const MISSION_CURRENCIES = [
 ] as const;
 export type MissionCurrency = (typeof MISSION_CURRENCIES)[number];
 
-export const MAX_MISSION_DAY_COUNT = 365;
+const MAX_MISSION_DAY_COUNT = 365;
 
 export const missionSchema = z.object({
   id: idSchema,
@@ -58,17 +58,12 @@ export function getMissionStatus(
   return now < endsAt ? 'active' : 'expired';
 }
 
-/** Returns the local midnight that ends the day of `lastDay`. */
-export function getMissionEnd(lastDay: number | Date): number {
-  return startOfDay(addDays(lastDay, 1)).getTime();
-}
-
 /** Returns why a mission that starts at `now` cannot end at `endsAt`, or null. */
 export function findEndDateProblem(endsAt: number, now: number): string | null {
   if (endsAt <= now) {
     return 'Pick today or a later day.';
   }
-  return endsAt > getMissionEnd(addDays(now, MAX_MISSION_DAY_COUNT))
+  return endsAt > getNextMidnight(addDays(now, MAX_MISSION_DAY_COUNT))
     ? 'A mission lasts a year at most.'
     : null;
 }

@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { sumBy } from '../../utils/collections';
+import { getNextMidnight } from '../../utils/nextMidnight';
 import { BASES } from '../catalog/types';
 import { listOwnedHelperIds } from '../history/helperShiftLog';
 import type { PlanningContext } from '../planner/planningContext';
 import { getSchedule } from '../schedule/buildSchedule';
 import { listPlannedUpgrades } from '../schedule/schedule';
-import { getMissionEnd, MISSION_CURRENCIES, type MissionDraft } from './mission';
+import { MISSION_CURRENCIES, type MissionDraft } from './mission';
 
 const PRESET_DAY_COUNT = 7;
 const SIGNIFICANT_DIGIT_COUNT = 2;
@@ -16,7 +17,7 @@ function roundTargetDown(amount: number): number {
 }
 
 export function getPresetEnd(now: number): number {
-  return getMissionEnd(addDays(now, PRESET_DAY_COUNT));
+  return getNextMidnight(addDays(now, PRESET_DAY_COUNT));
 }
 
 /** Lists week-long missions that fit the village: a daily shift for each helper, and its schedule's costs. */

@@ -50,7 +50,7 @@ function createPlan(tier: PlanTier, trialEndsAt: number | null = null): UserPlan
   };
 }
 
-export const GUEST_PLAN = createPlan('guest');
+const GUEST_PLAN = createPlan('guest');
 
 function resolveAccountPlan(
   { tier, trialEndsAt, villageLimit }: AccountPlan,

@@ -1,10 +1,12 @@
-import { getItem } from '../catalog/catalog';
+import { catalog, getItem } from '../catalog/catalog';
 import { GAME_IDS } from '../catalog/gameIds';
 import type { GameItem } from '../catalog/types';
 import { countCopies, getLevel, getStructures } from '../village/structures';
 import type { VillageState } from '../village/villageState';
 import { createGearUpUpgrade } from './upgrade';
 import type { UpgradeChain } from './upgradeChains';
+
+export const GEAR_UP_ITEMS = catalog.items.filter((item) => item.gearUp);
 
 /** An owned Multi-Gear Tower has consumed the geared-up copies of its inputs. */
 export function hasCompletedGearUp(state: VillageState, item: GameItem): boolean {

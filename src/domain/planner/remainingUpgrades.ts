@@ -5,14 +5,13 @@ import { catalog } from '../catalog/catalog';
 import type { Base } from '../catalog/types';
 import { getHallLevel } from '../village/structures';
 import type { VillageState } from '../village/villageState';
-import { endsGearedUp, hasCompletedGearUp, insertGearUp } from './gearUps';
+import { endsGearedUp, GEAR_UP_ITEMS, hasCompletedGearUp, insertGearUp } from './gearUps';
 import { listItemChains, type UpgradeChain } from './upgradeChains';
 
 const permanentItemsByBase = groupBy(
   catalog.items.filter((item) => getArea(item) !== null),
   (item) => item.base,
 );
-const gearUpItems = catalog.items.filter((item) => item.gearUp);
 
 /** Lists the copies of `gameId` that no merge has reserved, closest to complete first. */
 function listUnreservedChains(
@@ -56,7 +55,7 @@ function buildChains(state: VillageState, base: Base): UpgradeChain[] {
   // Plain merges take the highest copies; the best remaining copy is the one to gear up.
   const reserved = new Set<UpgradeChain>();
   reserveMergeInputs(chains, reserved, false);
-  for (const item of gearUpItems) {
+  for (const item of GEAR_UP_ITEMS) {
     const candidates = listUnreservedChains(chains, reserved, item.gameId);
     if (candidates[0] && !candidates.some(endsGearedUp) && !hasCompletedGearUp(state, item)) {
       insertGearUp(state, candidates[0]);

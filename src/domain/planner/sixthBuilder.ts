@@ -4,7 +4,7 @@ import { GAME_IDS } from '../catalog/gameIds';
 import type { ItemGroup } from '../catalog/types';
 import { getLevel } from '../village/structures';
 import type { VillageState } from '../village/villageState';
-import { hasCompletedGearUp } from './gearUps';
+import { GEAR_UP_ITEMS, hasCompletedGearUp } from './gearUps';
 import type { Upgrade } from './upgrade';
 
 function listBuilderBaseLevels(state: VillageState, group: ItemGroup): number[] {
@@ -17,9 +17,7 @@ function listBuilderBaseLevels(state: VillageState, group: ItemGroup): number[] 
 function listTasks(state: VillageState): { label: string; isComplete: boolean }[] {
   const { gearUpCount, builderTroopLevel, builderDefenseLevel, builderHeroLevelSum } =
     catalog.sixthBuilder;
-  const gearedItems = catalog.items.filter(
-    (item) => item.gearUp && hasCompletedGearUp(state, item),
-  );
+  const gearedItems = GEAR_UP_ITEMS.filter((item) => hasCompletedGearUp(state, item));
   return [
     { label: `${gearUpCount} gear-ups`, isComplete: gearedItems.length >= gearUpCount },
     {

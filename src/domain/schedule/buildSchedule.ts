@@ -6,7 +6,7 @@ import { getWorkerKey, listWorkers, type Worker } from '../workers/workers';
 import { createAvailabilityLookup } from './availability';
 import { measureLanes } from './measureLanes';
 import type { Lane, Schedule } from './schedule';
-import { createFastestPolicy, selectByQueueOrder, type SelectionPolicy } from './selectionPolicies';
+import { createFastestPolicy, chooseByQueueOrder, type SelectionPolicy } from './selectionPolicies';
 import { simulateLanes } from './simulateLanes';
 import { buildTaskGraph, type Task } from './taskGraph';
 
@@ -40,7 +40,7 @@ function calculateDelayScore(schedule: Schedule): number {
 }
 
 /** Returns `baseline` unless a candidate improves on it without ending later. */
-function selectFastest(baseline: Schedule, candidates: Schedule[]): Schedule {
+function chooseFastest(baseline: Schedule, candidates: Schedule[]): Schedule {
   let best = baseline;
   for (const candidate of candidates) {
     const isNoSlower =
@@ -67,7 +67,7 @@ function buildSchedule(context: PlanningContext, base: Base, fixedLanes: Lane[])
     return { ...measureLanes(filledLanes, base, context.now), blocked };
   }
 
-  const baseline = runPolicy(selectByQueueOrder);
+  const baseline = runPolicy(chooseByQueueOrder);
   if (context.settings.scheduleStrategy === 'priorities') {
     return baseline;
   }
@@ -76,7 +76,7 @@ function buildSchedule(context: PlanningContext, base: Base, fixedLanes: Lane[])
   const policies = SLACK_FACTORS.map((factor) =>
     createFastestPolicy(factor * longestMs, maxPathMs, getAvailableAt),
   );
-  return selectFastest(baseline, policies.map(runPolicy));
+  return chooseFastest(baseline, policies.map(runPolicy));
 }
 
 const getHomeSchedule = memoizeByReference((context: PlanningContext) =>

@@ -20,7 +20,7 @@ export interface Selection {
 
 export type SelectionPolicy = (decision: Decision) => Selection;
 
-export function selectByQueueOrder({ firstTask }: Decision): Selection {
+export function chooseByQueueOrder({ firstTask }: Decision): Selection {
   return { task: firstTask, reason: 'queueOrder' };
 }
 

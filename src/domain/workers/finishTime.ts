@@ -6,13 +6,13 @@ import type { Boost, Timer, VillageState } from '../village/villageState';
 import { HELPER_ID_BY_WORKER_TYPE, HELPER_SHIFT_MS, listShiftStarts } from './helperShifts';
 
 /** An interval in which a job runs `extraRate` faster than the normal rate of 1. Rates add. */
-export interface SpeedInterval {
+interface SpeedInterval {
   startsAt: number;
   endsAt: number;
   extraRate: number;
 }
 
-export function listBoostIntervals(
+function listBoostIntervals(
   boosts: Boost[],
   job: Pick<Timer, 'kind' | 'workerType'>,
 ): SpeedInterval[] {
@@ -35,11 +35,7 @@ function listSpeedIntervals(state: VillageState, timer: Timer): SpeedInterval[] 
 }
 
 /** Returns when `workMs` of work that starts at `startsAt` ends, rounded up to whole seconds. */
-export function calculateWorkEnd(
-  startsAt: number,
-  workMs: number,
-  intervals: SpeedInterval[],
-): number {
+function calculateWorkEnd(startsAt: number, workMs: number, intervals: SpeedInterval[]): number {
   const rateChanges = intervals
     .flatMap((interval) => [
       { changesAt: Math.max(startsAt, interval.startsAt), rateDelta: interval.extraRate },

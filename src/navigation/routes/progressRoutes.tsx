@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { MissionsScreen } from '../../views/Progress/MissionsScreen';
 import { NewMissionScreen } from '../../views/Progress/NewMissionScreen';
 import { ProgressScreen } from '../../views/Progress/ProgressScreen';
-import { RemindersScreen } from '../../views/Progress/RemindersScreen';
 import { ShareCardScreen } from '../../views/Progress/ShareCardScreen';
 import {
   SnapshotComparisonScreen,
@@ -19,7 +18,6 @@ export type ProgressParamList = {
   SnapshotComparison: ComparisonParams;
   Missions: VillageParams;
   NewMission: VillageParams;
-  Reminders: VillageParams;
 };
 
 const ShareCardRoute = withVillage(ShareCardScreen);
@@ -27,7 +25,6 @@ const SnapshotsRoute = withVillage(SnapshotsScreen);
 const SnapshotComparisonRoute = withVillage(SnapshotComparisonScreen);
 const MissionsRoute = withVillage(MissionsScreen);
 const NewMissionRoute = withVillage(NewMissionScreen);
-const RemindersRoute = withVillage(RemindersScreen);
 
 export function renderProgressRoutes(): ReactElement {
   return (
@@ -38,7 +35,6 @@ export function renderProgressRoutes(): ReactElement {
       <TabStack.Screen name="SnapshotComparison" component={SnapshotComparisonRoute} />
       <TabStack.Screen name="Missions" component={MissionsRoute} />
       <TabStack.Screen name="NewMission" component={NewMissionRoute} />
-      <TabStack.Screen name="Reminders" component={RemindersRoute} />
     </TabStack.Group>
   );
 }

@@ -1,24 +1,24 @@
 import type { BackupData, BackupVillage } from '../../domain/backup/backupData';
 import type { Clan } from '../../domain/clans/clan';
 import type { SqlConnection } from '../database';
-import { selectRows, upsertRows } from '../table';
+import { readRows, upsertRows } from '../table';
 import { HISTORY_TABLES, snapshotsTable } from '../tables/historyTables';
 import { clansTable } from '../tables/profileTables';
 import { villagesTable } from '../tables/recordTables';
-import { replaceVillageRows, selectVillageRows, upsertVillageRows } from '../villageRows';
+import { replaceVillageRows, readVillageRows, upsertVillageRows } from '../villageRows';
 import { BACKUP_TABLES } from './backupFormat';
 
 export async function readBackupData(connection: SqlConnection): Promise<BackupData> {
   const villages: BackupVillage[] = [];
-  for (const village of await selectRows(connection, villagesTable)) {
+  for (const village of await readRows(connection, villagesTable)) {
     const tables: BackupVillage['tables'] = {};
     for (const table of BACKUP_TABLES) {
-      tables[table.name] = await selectVillageRows(connection, table, village.id);
+      tables[table.name] = await readVillageRows(connection, table, village.id);
     }
-    const snapshots = await selectVillageRows(connection, snapshotsTable, village.id);
+    const snapshots = await readVillageRows(connection, snapshotsTable, village.id);
     villages.push({ village, snapshots, tables });
   }
-  return { villages, clans: await selectRows(connection, clansTable) };
+  return { villages, clans: await readRows(connection, clansTable) };
 }
 
 /** Counts the rows written since the connection opened. An equal count means unchanged data. */
@@ -54,7 +54,7 @@ export async function writeBackupVillage(
 
 /** A clan that the device already follows keeps its own cache. */
 export async function writeBackupClans(connection: SqlConnection, clans: Clan[]): Promise<void> {
-  const followedClans = await selectRows(connection, clansTable, 'WHERE followed = 1');
+  const followedClans = await readRows(connection, clansTable, 'WHERE followed = 1');
   const otherClans = clans.filter((clan) => !followedClans.some(({ tag }) => tag === clan.tag));
   await upsertRows(connection, clansTable, otherClans);
 }

@@ -9,8 +9,8 @@ import {
 } from '../../domain/history/progressSeries';
 import type { FinishedUpgrade } from '../../domain/history/upgradeEntry';
 import type { VillageRecord } from '../../domain/village/villageRecord';
-import { selectDailyProgress } from '../../storage/dailyProgressRepository';
-import { selectFinishedUpgrades } from '../../storage/upgradeLogRepository';
+import { readDailyProgress } from '../../storage/dailyProgressRepository';
+import { readFinishedUpgrades } from '../../storage/upgradeLogRepository';
 import type { AppThunk } from '../types';
 
 /** Loads today and the `dayCount` days before it, or every day when `dayCount` is null. */
@@ -22,7 +22,7 @@ export function loadProgressSeries(
   return async (_dispatch, _getState, { database }) => {
     const minDate = getLocalDate(dayCount === null ? 0 : subDays(now, dayCount));
     const storedDays = await database.runTransaction((connection) =>
-      selectDailyProgress(connection, record.village.id, minDate),
+      readDailyProgress(connection, record.village.id, minDate),
     );
     return buildProgressSeries(storedDays, record, now, minDate);
   };
@@ -38,7 +38,7 @@ export function loadFinishedUpgrades(
   const lastAt = Math.min(endOfDay(getDayStart(lastDate)).getTime(), getKnownTime(record, now));
   return (_dispatch, _getState, { database }) =>
     database.runTransaction((connection) =>
-      selectFinishedUpgrades(connection, record.village.id, getDayStart(firstDate), lastAt),
+      readFinishedUpgrades(connection, record.village.id, getDayStart(firstDate), lastAt),
     );
 }
 

@@ -1,7 +1,7 @@
 import { createPlanningContext } from '../../domain/planner/planningContext';
 import {
   isNotificationDue,
-  selectPendingNotifications,
+  choosePendingNotifications,
   type DatedNotification,
   type ReminderNotification,
 } from '../../domain/reminders/notification';
@@ -35,7 +35,7 @@ export function createNotificationReconciler({
     return new Date(getNow()).getTimezoneOffset();
   }
 
-  async function planVillage(record: VillageRecord): Promise<DatedNotification[]> {
+  async function listVillageNotifications(record: VillageRecord): Promise<DatedNotification[]> {
     const utcOffsetMinutes = getUtcOffsetMinutes();
     const cached = cache.get(record);
     if (cached?.utcOffsetMinutes === utcOffsetMinutes && cached.plannedAt <= getNow()) {
@@ -65,11 +65,11 @@ export function createNotificationReconciler({
   return async (records) => {
     const dated: DatedNotification[] = [];
     for (const record of records) {
-      dated.push(...(await planVillage(record)));
+      dated.push(...(await listVillageNotifications(record)));
     }
     const pendingIds = await notifications.listPendingIds();
     const now = getNow();
-    const expected = selectPendingNotifications(listSessionNotifications(records, now), dated, now);
+    const expected = choosePendingNotifications(listSessionNotifications(records, now), dated, now);
     // The system can deliver late, so a notification that is due stays in its queue.
     const due = dated.filter((entry) => isNotificationDue(entry, now) && isScheduled(entry));
     const keptIds = new Set([...expected, ...due].map(({ id }) => id));

@@ -3,8 +3,8 @@ import { decodeSnapshotBody } from '../../domain/snapshots/snapshotCodec';
 import type { ComparedState } from '../../domain/snapshots/snapshotComparison';
 import {
   deleteSnapshotRows,
-  selectSnapshots,
-  selectSnapshotSummaries,
+  readSnapshots,
+  readSnapshotSummaries,
 } from '../../storage/snapshotRepository';
 import { formatCount } from '../../utils/formatNumber';
 import { commitChange } from '../commitChange';
@@ -15,7 +15,7 @@ import { saveSnapshot } from '../villages/importThunks';
 
 export function loadSnapshotSummaries(villageId: string): AppThunk<Promise<SnapshotSummary[]>> {
   return (_dispatch, _getState, { database }) =>
-    database.runTransaction((connection) => selectSnapshotSummaries(connection, villageId));
+    database.runTransaction((connection) => readSnapshotSummaries(connection, villageId));
 }
 
 /** Loads the states of the snapshots that still exist, oldest first. */
@@ -25,7 +25,7 @@ export function loadSnapshotStates(
 ): AppThunk<Promise<ComparedState[]>> {
   return async (_dispatch, _getState, { database }) => {
     const snapshots = await database.runTransaction((connection) =>
-      selectSnapshots(connection, villageId, snapshotIds),
+      readSnapshots(connection, villageId, snapshotIds),
     );
     return snapshots.map(({ takenAt, body }) => ({ takenAt, state: decodeSnapshotBody(body) }));
   };

@@ -1,12 +1,13 @@
 import cloudUpload from '@iconify-icons/game-icons/cloud-upload';
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { SignedOutState } from '../../components/Account/SignedOutState';
 import { BackupFailureBanner } from '../../components/Backups/BackupFailureBanner';
 import { BackupListItem } from '../../components/Backups/BackupListItem';
 import { BackupStatusRow } from '../../components/Backups/BackupStatusRow';
 import { EmptyState } from '../../components/Common/EmptyState';
 import { ListCard } from '../../components/Common/ListCard';
+import { renderRefreshControl } from '../../components/Common/renderRefreshControl';
 import { Screen } from '../../components/Common/Screen';
 import { StackHeader } from '../../components/Common/ScreenHeader';
 import { SectionHeader } from '../../components/Common/SectionHeader';
@@ -67,13 +68,7 @@ export function BackupsScreen(): ReactElement {
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <BackupListItem entry={item} />}
         contentContainerStyle={layout.screenContent}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshList}
-            tintColor={colors.accent}
-          />
-        }
+        refreshControl={renderRefreshControl(isRefreshing, refreshList)}
         ListHeaderComponent={
           <View style={layout.cardStack}>
             <BackupFailureBanner />
