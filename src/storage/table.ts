@@ -67,7 +67,7 @@ export async function readRows<Row extends TableRow>(
 
 /**
  * Validates and inserts `rows`, each with the additional `sharedValues`. A row whose key exists is
- * updated in place, which leaves the rows that reference it intact.
+ * updated in place if it differs, which leaves the rows that reference it intact.
  */
 export async function upsertRows<Row extends TableRow>(
   connection: SqlConnection,
@@ -78,12 +78,13 @@ export async function upsertRows<Row extends TableRow>(
   const fullRows = rows.map((row): TableRow => ({ ...table.schema.parse(row), ...sharedValues }));
   const columns = Object.keys(fullRows[0] ?? {});
   const placeholders = `(${columns.map(() => '?').join()})`;
-  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  const columnList = `(${columns.join()})`;
+  const newValues = `(${columns.map((column) => `excluded.${column}`).join()})`;
   for (let offset = 0; offset < fullRows.length; offset += INSERT_BATCH_SIZE) {
     const batch = fullRows.slice(offset, offset + INSERT_BATCH_SIZE);
     await connection.runAsync(
-      `INSERT INTO ${table.name} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}
-       ON CONFLICT DO UPDATE SET ${assignments.join()}`,
+      `INSERT INTO ${table.name} ${columnList} VALUES ${batch.map(() => placeholders).join()}
+       ON CONFLICT DO UPDATE SET ${columnList} = ${newValues} WHERE ${columnList} IS NOT ${newValues}`,
       batch.flatMap((row) => columns.map((column) => encodeValue(row[column]))),
     );
   }

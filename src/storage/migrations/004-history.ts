@@ -12,6 +12,8 @@ export const CREATE_HISTORY = `
     PRIMARY KEY (villageId, id)
   ) STRICT;
 
+  CREATE INDEX unsyncedSnapshots ON snapshots (id) WHERE cloudSynced = 0;
+
   CREATE TABLE dailyProgress (
     villageId TEXT NOT NULL REFERENCES villages (id) ON DELETE CASCADE,
     date TEXT NOT NULL,
