@@ -1,4 +1,11 @@
-import { loadSampleVillages, openTab, openVillage, pressButton, test } from '../support/app';
+import {
+  loadSampleVillages,
+  openTab,
+  openVillage,
+  pressButton,
+  switchVillage,
+  test,
+} from '../support/app';
 import { captureScreen, scrollContent } from '../support/screenshots';
 
 test('first village by tag', async ({ page }) => {
@@ -23,6 +30,11 @@ test('first village by tag', async ({ page }) => {
   await pressButton(page, 'Add village');
   await captureScreen(page, 'villages-limit');
   await pressButton(page, 'Not now');
+  await openTab(page, 'Builders');
+  await captureScreen(page, 'board-no-data');
+  await switchVillage(page, 'All villages');
+  await captureScreen(page, 'board-all-villages-empty');
+  await openTab(page, 'Villages');
   await pressButton(page, /#2PP/);
   await captureScreen(page, 'village-no-data');
   await pressButton(page, 'Set up by hand');

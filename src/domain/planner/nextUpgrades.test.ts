@@ -22,7 +22,7 @@ describe('assignNextUpgrades', () => {
 
     expect(listNextUpgrades({ builderCount: 2, levels })).toEqual([
       ['Barbarian King', null],
-      ['Cannon', 'Another builder takes Barbarian King to 11'],
+      ['Cannon', 'No. 2 in the queue. Another builder takes No. 1.'],
     ]);
   });
 

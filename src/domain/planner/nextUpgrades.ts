@@ -11,7 +11,6 @@ import { getWorkerBase, getWorkerKey, listFreeWorkers } from '../workers/workers
 import type { PlanningContext } from './planningContext';
 import { CATEGORY_BY_WORKER_TYPE } from './priority';
 import { getUpgradeKey } from './upgrade';
-import { describeTarget, getUpgradeTarget } from './upgradeLabels';
 import { getUpgradeQueues, type QueueRow } from './upgradeQueues';
 
 export interface NextUpgrade {
@@ -55,12 +54,13 @@ function listCandidates(
 
 function explainCandidate(
   { row, reason }: Candidate,
-  firstRow: QueueRow | undefined,
+  rows: QueueRow[],
   isFirstRowAssigned: boolean,
 ): string | null {
   if (row.upgrade.item.kind === 'wall') {
     return 'Only walls are left for this builder';
   }
+  const [firstRow] = rows;
   if (!firstRow || row === firstRow) {
     return null;
   }
@@ -72,7 +72,7 @@ function explainCandidate(
   }
   const { name, group } = firstRow.upgrade.item;
   if (isFirstRowAssigned) {
-    return `Another builder takes ${describeTarget(getUpgradeTarget(firstRow.upgrade))}`;
+    return `No. ${rows.indexOf(row) + 1} in the queue. Another builder takes No. 1.`;
   }
   return group === 'hall' ? `The schedule leaves the ${name} to you` : `${name} is scheduled later`;
 }
@@ -98,7 +98,7 @@ function assignWorkers(context: PlanningContext, workerType: WorkerType): [strin
     if (countPossibleMerges(state, mergeInputs) > 0) {
       state = consumeMergeInputs(state, mergeInputs);
       const isFirstRowAssigned = assignments.some(([, { row }]) => row === rows[0]);
-      const note = explainCandidate(candidate, rows[0], isFirstRowAssigned);
+      const note = explainCandidate(candidate, rows, isFirstRowAssigned);
       assignments.push([getWorkerKey(worker), { row: candidate.row, note }]);
     }
   }

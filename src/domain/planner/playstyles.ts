@@ -13,7 +13,7 @@ export const PLAYSTYLE_SUMMARIES: Record<Playstyle, string> = {
   farming: 'Collectors, storages and cheap armies first',
   war: 'Heroes and army first, then key defenses',
   trophy: 'Defenses and traps first, then the army',
-  balanced: 'Unlocks first, then heroes and key defenses',
+  balanced: 'Army first, then heroes and defenses',
 };
 
 /** Default weights by an item's role. Only the Town Hall has weight 0, so it always ranks last. */
