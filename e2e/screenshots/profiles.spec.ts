@@ -31,7 +31,7 @@ test('profiles, achievements and data sources', async ({ page }) => {
   await pressButton(page, 'Back');
 
   await switchVillage(page, 'Pinewick');
-  await scrollToButton(page, 'Go online to load them');
+  await scrollToButton(page, 'Go online to load');
   await captureScreen(page, 'achievements-section-offline');
   await toggleDevSwitch(page, 'Go offline');
   await scrollToButton(page, 'Load achievements');

@@ -12,7 +12,9 @@ const RELEASES_DIRECTORY = path.join(__dirname, '../../test/releases');
 // A release's two files hold the same village, with a row in every table. They are never edited.
 describe.each(readdirSync(RELEASES_DIRECTORY))('data stored by release %s', (release) => {
   const databaseSql = readFileSync(path.join(RELEASES_DIRECTORY, release, 'database.sql'), 'utf8');
-  const backup = JSON.parse(readFileSync(path.join(RELEASES_DIRECTORY, release, 'backup.json'), 'utf8'));
+  const backup = JSON.parse(
+    readFileSync(path.join(RELEASES_DIRECTORY, release, 'backup.json'), 'utf8'),
+  );
 
   it('opens whole from the database', async () => {
     const device = await createTestDevice();

@@ -37,3 +37,10 @@ export const textStyles = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Display text is large already, so the system's text size enlarges it less. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  hero: 1,
+  tabTitle: 1,
+  title: 1.15,
+};

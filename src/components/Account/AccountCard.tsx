@@ -26,7 +26,7 @@ export function AccountCard(): ReactElement {
         <View style={[layout.row, styles.card]}>
           <Avatar email={email} />
           <View style={layout.fill}>
-            <AppText variant="strong" numberOfLines={1}>
+            <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
               {email ?? 'Not signed in'}
             </AppText>
             <AppText variant="secondary">

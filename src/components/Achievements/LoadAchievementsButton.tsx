@@ -19,7 +19,7 @@ export function LoadAchievementsButton({
     <AppButton
       {...buttonProps}
       icon={isOnline ? 'refresh' : 'cloud-off-outline'}
-      label={isOnline ? 'Load achievements' : 'Go online to load them'}
+      label={isOnline ? 'Load achievements' : 'Go online to load'}
       isDisabled={isReadOnly || !isOnline}
       isLoading={isRefreshing}
       onPress={startRefresh}

@@ -63,11 +63,13 @@ export function AllVillagesView(): ReactElement {
   const groups = useMemo(() => listWorkerGroups(records, now), [records, now]);
   if (groups.length === 0) {
     return (
-      <EmptyState
-        glyph={village}
-        title="No workers yet"
-        message="Paste a village’s export, and its builders appear here."
-      />
+      <View style={layout.screenContent}>
+        <EmptyState
+          glyph={village}
+          title="No workers yet"
+          message="Paste a village’s export, and its builders appear here."
+        />
+      </View>
     );
   }
   const sections = WORKER_STATUSES.map((status) => {

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors } from '../../theme/colors';
-import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALE_BY_VARIANT,
+  textStyles,
+  type TextVariant,
+} from '../../theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +26,7 @@ export function AppText({
     variant === 'secondary' || variant === 'caption' ? colors.mutedText : colors.text;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[textStyles[variant], { color: color ?? defaultColor, textAlign: align }, style]}
       {...props}
     />

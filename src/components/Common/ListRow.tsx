@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** With less room than this for the text, the trailing control wraps to a line of its own. */
+const MIN_TEXT_WIDTH = 76;
 
 export interface ListRowProps {
   title: ReactNode;
@@ -25,7 +28,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon ? <Icon name={icon} size={24} color={iconColor} /> : leading}
-      <View style={layout.fill}>
+      <View style={[layout.fill, { minWidth: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
         <AppText variant="label">{title}</AppText>
         {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
@@ -44,5 +47,14 @@ export function ListRow(props: ListRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
 });

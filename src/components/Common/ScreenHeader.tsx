@@ -14,7 +14,7 @@ interface HeaderProps {
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <View style={[layout.row, styles.header]}>
-      <AppText variant="tabTitle" role="heading" maxFontSizeMultiplier={1.1}>
+      <AppText variant="tabTitle" role="heading">
         {title}
       </AppText>
       <View style={[layout.row, styles.tabActions]}>{children}</View>
@@ -32,13 +32,7 @@ export function StackHeader({ title, children }: HeaderProps): ReactElement {
         variant="plain"
         onPress={() => navigation.goBack()}
       />
-      <AppText
-        variant="title"
-        role="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.stackTitle}
-      >
+      <AppText variant="title" role="heading" style={styles.stackTitle}>
         {title}
       </AppText>
       {children}

@@ -15,7 +15,7 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-/** Below this width, scaled by the text size, the name takes the room of the shield. */
+/** Below this width, the name takes the room of the shield. */
 const COMPACT_WIDTH = 360;
 const MAX_LARGE_NAME_LENGTH = 12;
 
@@ -31,8 +31,8 @@ export function VillageSwitcher({ record, allVillages }: VillageSwitcherProps): 
   const now = useAppSelector(selectNow);
   const records = useAppSelector(selectVillageRecords);
   const [isOpen, setIsOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WIDTH;
+  const { width } = useWindowDimensions();
+  const isCompact = width < COMPACT_WIDTH;
   const isAllSelected = allVillages?.isSelected ?? false;
   const label = isAllSelected ? 'All villages' : record.village.name;
 
@@ -55,8 +55,8 @@ export function VillageSwitcher({ record, allVillages }: VillageSwitcherProps): 
           <HallShield townHall={getKnownHallLevel(record, 'home', now)} size={26} />
         )}
         <AppText
-          variant={isCompact || label.length > MAX_LARGE_NAME_LENGTH ? 'secondaryStrong' : 'label'}
-          numberOfLines={2}
+          variant={isCompact || label.length > MAX_LARGE_NAME_LENGTH ? 'captionStrong' : 'label'}
+          allowFontScaling={false}
           style={layout.shrink}
         >
           {label}
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 6,
+    gap: 5,
     minHeight: sizes.touchTarget,
     paddingLeft: 12,
     paddingRight: 8,

@@ -9,9 +9,9 @@ import { colors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { formatPercent, formatSignedNumber } from '../../utils/formatNumber';
 import { formatAge } from '../../utils/formatTime';
-import { AppText } from '../Common/AppText';
-import { Card } from '../Common/Card';
 import { HallShield } from '../Common/HallShield';
+import { ListCard } from '../Common/ListCard';
+import { ListRow } from '../Common/ListRow';
 import { Pill } from '../Common/Pill';
 import { StatCard } from '../Common/StatCard';
 import { TickingText } from '../Common/TickingText';
@@ -64,21 +64,25 @@ export function ImportSummary({
 }: ImportSummaryProps): ReactElement {
   return (
     <>
-      <Card style={layout.row}>
-        <HallShield townHall={getHallLevel(preview.state, 'home')} />
-        <View style={layout.fill}>
-          <AppText variant="strong">{village?.name ?? villageExport.playerTag}</AppText>
-          <TickingText
-            variant="secondary"
-            getText={(now) => `Exported ${formatAge(villageExport.exportedAt, now)}`}
-          />
-        </View>
-        {village ? (
-          <Pill icon="check" label="Tag matches" color={colors.success} />
-        ) : (
-          <Pill icon="plus" label="New village" />
-        )}
-      </Card>
+      <ListCard>
+        <ListRow
+          leading={<HallShield townHall={getHallLevel(preview.state, 'home')} />}
+          title={village?.name ?? villageExport.playerTag}
+          subtitle={
+            <TickingText
+              variant="secondary"
+              getText={(now) => `Exported ${formatAge(villageExport.exportedAt, now)}`}
+            />
+          }
+          trailing={
+            village ? (
+              <Pill icon="check" label="Tag matches" color={colors.success} />
+            ) : (
+              <Pill icon="plus" label="New village" />
+            )
+          }
+        />
+      </ListCard>
       <Figures preview={preview} />
     </>
   );

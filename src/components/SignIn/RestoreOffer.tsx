@@ -16,7 +16,7 @@ export function RestoreOffer({ entry, onAccept, onDecline }: RestoreOfferProps):
   const highestHall = Math.max(...entry.summary.villages.map(({ townHall }) => townHall));
   const footer = (
     <>
-      <AppButton label="Restore latest backup" icon="backup-restore" onPress={onAccept} />
+      <AppButton label="Restore latest backup" onPress={onAccept} />
       <AppButton label="Not now" variant="secondary" onPress={onDecline} />
     </>
   );

@@ -5,7 +5,7 @@ import emptyPlot from '../../../assets/empty-plot.png';
 import type { Village } from '../../domain/village/village';
 import { colors } from '../../theme/colors';
 import { getHallStyle } from '../../theme/hallStyles';
-import { layout, spacing } from '../../theme/layout';
+import { layout, radii, spacing } from '../../theme/layout';
 import { AppText } from '../Common/AppText';
 import { Glow } from '../Common/Glow';
 import { HallShield } from '../Common/HallShield';
@@ -34,13 +34,15 @@ export function VillageCover({ village, townHall, children }: VillageCoverProps)
       <View style={[layout.row, styles.identity]}>
         <HallShield townHall={townHall} />
         <View style={layout.fill}>
-          <AppText variant="title" numberOfLines={2} style={styles.name}>
+          <AppText variant="title" style={[styles.name, styles.overArtwork]}>
             {village.name}
           </AppText>
-          <AppText variant="secondary">{village.playerTag}</AppText>
+          <AppText variant="secondary" style={styles.overArtwork}>
+            {village.playerTag}
+          </AppText>
         </View>
       </View>
-      <View style={layout.row}>{children}</View>
+      <View style={styles.status}>{children}</View>
     </LinearGradient>
   );
 }
@@ -56,5 +58,7 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: -50, right: -70, width: 300, height: 260 },
   image: { position: 'absolute', right: '-4%', bottom: -18, width: '57%', height: 136 },
   identity: { width: '70%' },
-  name: { fontSize: 20, lineHeight: 24, textShadowColor: colors.surface, textShadowRadius: 4 },
+  name: { fontSize: 20, lineHeight: 24 },
+  status: { alignSelf: 'flex-start', borderRadius: radii.pill, backgroundColor: colors.surface },
+  overArtwork: { textShadowColor: colors.surface, textShadowRadius: 4 },
 });

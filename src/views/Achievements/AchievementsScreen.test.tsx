@@ -47,7 +47,7 @@ describe('AchievementsSection', () => {
 
     await openTab('Progress');
 
-    expect(screen.getByRole('button', { name: 'Go online to load them' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Go online to load' })).toBeDisabled();
   });
 
   it('shows a skeleton while the database is read', async () => {

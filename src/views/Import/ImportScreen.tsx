@@ -65,6 +65,7 @@ export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): Reac
         autoCapitalize="none"
         autoCorrect={false}
         style={styles.textInput}
+        contentStyle={styles.textContent}
         containerStyle={styles.textField}
       />
     </Screen>
@@ -73,5 +74,6 @@ export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): Reac
 
 const styles = StyleSheet.create({
   textField: { marginTop: 8 },
+  textContent: { paddingTop: 12, paddingBottom: 12 },
   textInput: { height: 130, fontSize: 13 },
 });
