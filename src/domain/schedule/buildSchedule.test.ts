@@ -1,4 +1,8 @@
 import fc from 'fast-check';
+import { generateVillage } from '../../../dev/samples/generateVillage';
+import { createRandom } from '../../../dev/samples/random';
+import { startRandomUpgrades } from '../../../dev/samples/simulatePlayer';
+import { measureLowerBoundGapPct } from '../../../scripts/bench/scheduleQuality';
 import { validateSchedule } from '../../../scripts/validation/validateSchedule';
 import { villageStateArbitrary } from '../../../test/arbitraries';
 import { createNearlyMaxedState, HOUR_MS, NOW } from '../../../test/villages';
@@ -60,6 +64,19 @@ describe('getSchedule', () => {
       }),
       { seed: 7, numRuns: 20, endOnFailure: true },
     );
+  });
+
+  it('ends within 4% of the lower bound when heroes and the Laboratory compete for builders', () => {
+    const village = generateVillage({
+      townHall: 11,
+      builderHall: 10,
+      builderCount: 6,
+      deficit: 0.5,
+      seed: 102,
+    });
+    const state = startRandomUpgrades(village, NOW, createRandom(102));
+
+    expect(measureLowerBoundGapPct({ state, exportedAt: NOW })).toBeLessThan(4);
   });
 
   it('starts upgrades only at check-ins, also after daylight saving changes', () => {

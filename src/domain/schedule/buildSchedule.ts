@@ -6,7 +6,12 @@ import { getWorkerKey, listWorkers, type Worker } from '../workers/workers';
 import { createAvailabilityLookup } from './availability';
 import { measureLanes } from './measureLanes';
 import type { Lane, Schedule } from './schedule';
-import { createFastestPolicy, chooseByQueueOrder, type SelectionPolicy } from './selectionPolicies';
+import {
+  createFastestPolicy,
+  prioritizeUnlocks,
+  chooseByQueueOrder,
+  type SelectionPolicy,
+} from './selectionPolicies';
 import { simulateLanes } from './simulateLanes';
 import { buildTaskGraph, type Task } from './taskGraph';
 
@@ -14,7 +19,8 @@ import { buildTaskGraph, type Task } from './taskGraph';
  * The slacks that Fastest tries, as multiples of the longest single upgrade. A small slack leaves
  * more freedom to fit the player's day; a large one makes the builders finish more evenly.
  */
-const SLACK_FACTORS = [0.5, 2];
+const SMALL_SLACK_FACTOR = 0.5;
+const LARGE_SLACK_FACTOR = 2;
 
 const WORKER_TYPES_BY_BASE: Record<Base, WorkerType[]> = {
   home: ['builder', 'lab', 'petHouse', 'builderBaseBuilder'],
@@ -73,9 +79,12 @@ function buildSchedule(context: PlanningContext, base: Base, fixedLanes: Lane[])
   }
   const longestMs = secondsToMilliseconds(Math.max(0, ...tasks.map((task) => task.price.seconds)));
   const maxPathMs = Math.max(0, ...tasks.map((task) => task.pathMs));
-  const policies = SLACK_FACTORS.map((factor) =>
-    createFastestPolicy(factor * longestMs, maxPathMs, getAvailableAt),
-  );
+  const policies = [
+    createFastestPolicy(SMALL_SLACK_FACTOR * longestMs, maxPathMs, getAvailableAt),
+    prioritizeUnlocks(
+      createFastestPolicy(LARGE_SLACK_FACTOR * longestMs, maxPathMs, getAvailableAt),
+    ),
+  ];
   return chooseFastest(baseline, policies.map(runPolicy));
 }
 

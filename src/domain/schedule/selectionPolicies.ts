@@ -78,3 +78,12 @@ export function createFastestPolicy(
     return { task, reason: task === decision.firstTask ? 'queueOrder' : 'shortWait' };
   };
 }
+
+/** Keeps `policy` from delaying the queue's first task when another kind of worker waits for it. */
+export function prioritizeUnlocks(policy: SelectionPolicy): SelectionPolicy {
+  return (decision) => {
+    const { successors, upgrade } = decision.firstTask;
+    const isUnlock = successors.some((task) => task.upgrade.workerType !== upgrade.workerType);
+    return isUnlock ? chooseByQueueOrder(decision) : policy(decision);
+  };
+}

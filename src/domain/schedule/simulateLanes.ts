@@ -23,6 +23,10 @@ interface OpenLane extends Lane {
 
 /** Returns the average time that `lanes` need for their current jobs and `unstartedWorkMs`. */
 function calculateRemainingMs(lanes: OpenLane[], unstartedWorkMs: number, instant: number): number {
+  // A single worker ends at the same time in any order, so none of its chains is critical.
+  if (lanes.length === 1) {
+    return Infinity;
+  }
   let workMs = unstartedWorkMs;
   for (const { freeAt } of lanes) {
     workMs += freeAt > instant ? freeAt - instant : 0;
