@@ -88,7 +88,7 @@ export const SAMPLE_VILLAGES: [SampleVillage, ...SampleVillage[]] = [
     builderHall: 7,
     builderCount: 5,
     deficit: 0.55,
-    seed: 12,
+    seed: 17,
     exportAgeMinutes: 600,
     finalEdits: [],
   },
