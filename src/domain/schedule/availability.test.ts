@@ -1,4 +1,5 @@
-import { NOW } from '../../../test/villages';
+import fc from 'fast-check';
+import { DAY_MS, NOW } from '../../../test/villages';
 import { createAvailabilityLookup } from './availability';
 
 const WAKING_HOURS = { type: 'wakingHours', startMinute: 7 * 60, endMinute: 23 * 60 };
@@ -36,6 +37,24 @@ describe('createAvailabilityLookup', () => {
   ])('%s', (_name, availability, instant, expectedInstant) => {
     expect(createAvailabilityLookup(availability, NOW)(Date.parse(instant))).toBe(
       Date.parse(expectedInstant),
+    );
+  });
+
+  it('agrees with a search of the neighboring days throughout a year', () => {
+    const minutes = [10, 23 * 60 + 20, 23 * 60 + 50];
+    const getAvailableAt = createAvailabilityLookup(
+      { type: 'checkIns', minutes },
+      NOW + 180 * DAY_MS,
+    );
+    fc.assert(
+      fc.property(fc.integer({ min: NOW + 180 * DAY_MS, max: NOW + 545 * DAY_MS }), (instant) => {
+        const checkIns = [...minutes, 24 * 60 + minutes[0]].map((minute) =>
+          new Date(instant).setHours(0, minute, 0, 0),
+        );
+
+        expect(getAvailableAt(instant)).toBe(checkIns.find((checkInAt) => checkInAt >= instant));
+      }),
+      { seed: 9, numRuns: 1000 },
     );
   });
 });

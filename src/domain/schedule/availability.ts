@@ -1,4 +1,4 @@
-import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, minutesInDay } from 'date-fns/constants';
 import type { Availability } from '../village/settings';
 
 /** Returns the first instant at or after `instant` at which the player is around. */
@@ -54,11 +54,9 @@ export function createAvailabilityLookup(
   }
 
   return (instant) => {
-    const previousDayIndex = Math.max(
-      0,
-      Math.floor((instant - firstDayAt) / millisecondsInDay) - 1,
-    );
-    let index = previousDayIndex * dailyIntervals.length;
+    // The search starts at the previous day's last interval, with a margin for daylight saving.
+    const dayIndex = Math.floor((instant - firstDayAt - millisecondsInHour) / millisecondsInDay);
+    let index = dayIndex > 0 ? dayIndex * dailyIntervals.length - 1 : 0;
     for (;;) {
       const interval = intervals[index];
       if (!interval) {

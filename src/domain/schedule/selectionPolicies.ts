@@ -24,14 +24,8 @@ export function chooseByQueueOrder({ firstTask }: Decision): Selection {
   return { task: firstTask, reason: 'queueOrder' };
 }
 
-function findLongestPath({ firstTask, readyTasks }: Decision): Task {
-  let longest = firstTask;
-  for (const task of readyTasks) {
-    if (task.pathMs > longest.pathMs) {
-      longest = task;
-    }
-  }
-  return longest;
+function findLongestPath({ readyTasks }: Decision): Task {
+  return readyTasks.reduce((longest, task) => (task.pathMs > longest.pathMs ? task : longest));
 }
 
 /** Among the tasks of the highest weight, finds the one that leaves its worker waiting least. */
