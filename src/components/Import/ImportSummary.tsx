@@ -78,7 +78,7 @@ export function ImportSummary({
             village ? (
               <Pill icon="check" label="Tag matches" color={colors.success} />
             ) : (
-              <Pill icon="plus" label="New village" />
+              <Pill icon="plus" label="New" />
             )
           }
         />
