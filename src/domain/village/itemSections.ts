@@ -70,7 +70,7 @@ export function listItemSections(state: VillageState, base: Base, now: number): 
   const progressByItem = new Map(itemProgress.map((progress) => [progress.item, progress]));
   const itemsByGroup = groupBy(
     catalog.items.filter((item) => item.base === base && isListed(state, item, now)),
-    (item) => (item.group === 'guardian' ? 'hero' : item.group),
+    (item): ItemGroup => (item.group === 'guardian' ? 'hero' : item.group),
   );
   return SECTION_GROUPS.flatMap((group) => {
     const items = itemsByGroup.get(group);
