@@ -46,7 +46,6 @@ function buildCatalog(upstream: Upstream): Catalog {
     },
     goldPass: {
       percents: goldPass.tiers.percents.filter((percent) => percent > 0),
-      minTownHall: goldPass.tiers.minTownHall,
     },
     sixthBuilder: {
       gearUpCount: sixthBuilder.gearUpCount,

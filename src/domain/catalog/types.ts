@@ -166,7 +166,7 @@ export interface Catalog {
   boosts: BoostDefinition[];
   craftedSeasons: CraftedSeason[];
   helperSchedule: { workSeconds: number; cooldownSeconds: number; repeatSeconds: number };
-  goldPass: { percents: number[]; minTownHall: number };
+  goldPass: { percents: number[] };
   /** Thresholds of the four tasks that raise B.O.B Control. */
   sixthBuilder: {
     gearUpCount: number;
