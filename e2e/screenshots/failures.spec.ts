@@ -19,6 +19,11 @@ test('storage failures', async ({ page }) => {
   await pressButton(page, 'Dismiss message');
   await openTab(page, 'Progress');
   await page.getByRole('button', { name: /^Achievement log/ }).scrollIntoViewIfNeeded();
+  await runWithStorageFault(page, 'delay', 'FROM achievements', async () => {
+    await pressButton(page, /^Achievement log/);
+    await captureScreen(page, 'achievements-loading');
+  });
+  await pressButton(page, 'Back');
   await runWithStorageFault(page, 'error', 'FROM achievements', async () => {
     await pressButton(page, /^Achievement log/);
     await captureScreen(page, 'achievements-error');
