@@ -1,4 +1,4 @@
-import cloudUpload from '@iconify-icons/game-icons/cloud-upload';
+import lockedChest from '@iconify-icons/game-icons/locked-chest';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { SignedOutState } from '../../components/Account/SignedOutState';
@@ -27,7 +27,7 @@ function EmptyList(): ReactElement {
   if (list) {
     return (
       <EmptyState
-        glyph={cloudUpload}
+        glyph={lockedChest}
         title="Make your first backup"
         message="It holds every village with its snapshots, history, priorities and reminders."
       />
@@ -36,7 +36,7 @@ function EmptyList(): ReactElement {
   if (listFailure || !isOnline) {
     return (
       <EmptyState
-        glyph={cloudUpload}
+        glyph={lockedChest}
         color={colors.warning}
         title="Your backups did not load"
         message="They are still in your account. Pull down to try again."
