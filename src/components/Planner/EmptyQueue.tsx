@@ -1,6 +1,5 @@
 import laurelsTrophy from '@iconify-icons/game-icons/laurels-trophy';
 import padlock from '@iconify-icons/game-icons/padlock';
-import sailboat from '@iconify-icons/game-icons/sailboat';
 import type { ReactElement } from 'react';
 import { getItem } from '../../domain/catalog/catalog';
 import { GAME_IDS } from '../../domain/catalog/gameIds';
@@ -9,6 +8,7 @@ import { getHallLevel } from '../../domain/village/structures';
 import type { VillageState } from '../../domain/village/villageState';
 import { colors } from '../../theme/colors';
 import { EmptyState } from '../Common/EmptyState';
+import { NoBuilderBase } from '../Villages/NoBuilderBase';
 
 const FACILITIES = { lab: getItem(GAME_IDS.laboratory), pet: getItem(GAME_IDS.petHouse) };
 
@@ -21,13 +21,7 @@ export function EmptyQueue({
   category: Category;
 }): ReactElement {
   if (category === 'builderBase' && getHallLevel(state, 'builder') === 0) {
-    return (
-      <EmptyState
-        glyph={sailboat}
-        title="No Builder Base yet"
-        message="It appears with your first import after you sail there."
-      />
-    );
+    return <NoBuilderBase />;
   }
   if (category === 'lab' || category === 'pet') {
     const { name, levels } = FACILITIES[category];

@@ -1,9 +1,7 @@
-import sailboat from '@iconify-icons/game-icons/sailboat';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { AppButton } from '../../components/Common/AppButton';
-import { EmptyState } from '../../components/Common/EmptyState';
 import { ReadOnlyBanner } from '../../components/Common/ReadOnlyBanner';
 import { Screen } from '../../components/Common/Screen';
 import { StackHeader } from '../../components/Common/ScreenHeader';
@@ -14,6 +12,7 @@ import { ItemSheet } from '../../components/Items/ItemSheet';
 import { ProfileRefreshButton } from '../../components/Profile/ProfileRefreshButton';
 import { VillageClanRow } from '../../components/Profile/VillageClanRow';
 import { HallCard } from '../../components/Villages/HallCard';
+import { NoBuilderBase } from '../../components/Villages/NoBuilderBase';
 import { NoVillageData } from '../../components/Villages/NoVillageData';
 import { PlaystyleChips } from '../../components/Villages/PlaystyleChips';
 import { VillageMenu } from '../../components/Villages/VillageMenu';
@@ -65,17 +64,13 @@ export function VillageDetailScreen({
     </View>
   );
   const noBuilderBase = (
-    <EmptyState
-      glyph={sailboat}
-      title="No Builder Base yet"
-      message="It appears with your first import after you sail there."
-    >
+    <NoBuilderBase>
       <AppButton
         variant="secondary"
         label="Set the Builder Hall level"
         onPress={() => setOpenItem(getItem(GAME_IDS.builderHall))}
       />
-    </EmptyState>
+    </NoBuilderBase>
   );
   return (
     <Screen
